@@ -1,0 +1,57 @@
+/** Names for the contract's enum values. */
+export const labels = {
+  adType: { room: 'Room', whole_property: 'Whole property' },
+  roomSize: { single: 'Single', double: 'Double', ensuite: 'En-suite' },
+  propertyType: { flat: 'Flat', house: 'House', studio: 'Studio' },
+  furnishing: {
+    furnished: 'Furnished',
+    part_furnished: 'Part furnished',
+    unfurnished: 'Unfurnished',
+  },
+  advertiserType: {
+    live_in_owner: 'Live-in owner',
+    flatmate: 'Flatmate',
+    live_out_landlord: 'Live-out landlord',
+    agent: 'Agent',
+  },
+  amenity: {
+    living_room: 'Living room',
+    garden: 'Garden',
+    balcony: 'Balcony',
+    parking: 'Parking',
+    bike_storage: 'Bike storage',
+    washing_machine: 'Washing machine',
+    dishwasher: 'Dishwasher',
+    broadband: 'Broadband',
+    desk: 'Desk',
+    step_free: 'Step-free access',
+  },
+  bill: {
+    council_tax: 'Council tax or rates',
+    energy: 'Gas and electricity',
+    water: 'Water',
+    broadband: 'Broadband',
+    tv_licence: 'TV licence',
+    cleaning: 'Cleaning',
+  },
+  genderMix: { female: 'All women', male: 'All men', mixed: 'Mixed' },
+  welcome: {
+    couples: 'Couples',
+    pets: 'Pets',
+    smokers: 'Smokers',
+    students: 'Students',
+  },
+  occupation: {
+    student: 'Student',
+    professional: 'Professional',
+    other: 'Other',
+  },
+  status: {
+    draft: 'Draft',
+    live: 'Live',
+    paused: 'Paused',
+    let: 'Let',
+    removed: 'Removed',
+  },
+  rentPeriod: { week: 'pw', month: 'pcm' },
+};
