@@ -15,3 +15,12 @@ allowBuilds:
 
 minimumReleaseAgeExclude:
   - nodemailer@11.4.4
+
+overrides:
+  # Only these packages' data files are read, so what their code needs is dropped.
+  '@mailwoman/neural-weights-en-gb>@mailwoman/neural-weights-en-us': '-'
+  'tubemaps>JSONStream': '-'
+  'tubemaps>async': '-'
+  'tubemaps>csv-streamify': '-'
+  'tubemaps>highland': '-'
+  'tubemaps>nomnom': '-'
