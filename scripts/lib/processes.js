@@ -1,0 +1,91 @@
+import { spawn } from 'node:child_process';
+import { constants } from 'node:os';
+import { ROOT } from './paths.js';
+
+/**
+ * @typedef {object} RunOptions
+ * @property {string} [cwd] The repository's root by default.
+ * @property {NodeJS.ProcessEnv} [env] Added to this process's environment.
+ * @property {boolean} [isQuiet] Collects the output instead of showing it.
+ */
+
+/** A failure whose message says all there is to say, so no stack is shown. */
+export class ScriptError extends Error {}
+
+/** @type {Set<import('node:child_process').ChildProcess>} */
+const children = new Set();
+let isStopping = false;
+
+/** @param {NodeJS.Signals} signal */
+export function stopChildren(signal) {
+  isStopping = true;
+  for (const child of children) child.kill(signal);
+}
+
+/** @param {NodeJS.Signals} signal */
+function toExitCode(signal) {
+  return 128 + constants.signals[signal];
+}
+
+/**
+ * @param {string[]} commandLine
+ * @param {RunOptions} [options]
+ * @returns {Promise<{ code: number, output: string }>}
+ */
+export function run([command = '', ...args], options = {}) {
+  if (isStopping) return Promise.reject(new ScriptError('Stopped.'));
+  return new Promise((resolve, reject) => {
+    const child = spawn(command, args, {
+      cwd: options.cwd ?? ROOT,
+      env: { ...process.env, ...options.env },
+      stdio: options.isQuiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
+    });
+    children.add(child);
+    let output = '';
+    for (const stream of [child.stdout, child.stderr]) {
+      stream?.setEncoding('utf8').on('data', (text) => (output += text));
+    }
+    child.on('error', reject);
+    child.on('close', (code, signal) => {
+      children.delete(child);
+      resolve({ code: signal ? toExitCode(signal) : (code ?? 1), output });
+    });
+  });
+}
+
+/**
+ * Says nothing unless the command fails.
+ * @param {string[]} commandLine
+ * @param {RunOptions} [options]
+ * @returns {Promise<string>} What it printed.
+ */
+export async function runQuietly(commandLine, options) {
+  const { code, output } = await run(commandLine, {
+    ...options,
+    isQuiet: true,
+  });
+  if (code === 0) return output;
+  throw new ScriptError(
+    isStopping ? 'Stopped.' : `${output}\nFailed: ${commandLine.join(' ')}`,
+  );
+}
+
+/**
+ * Runs a script's work, passing signals on to whatever it has started.
+ * @param {() => Promise<number | void>} work Gives the exit code.
+ */
+export async function runScript(work) {
+  for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
+    process.on(signal, () => {
+      if (children.size === 0) process.exit(toExitCode(signal));
+      stopChildren(signal);
+    });
+  }
+  try {
+    process.exitCode = (await work()) ?? 0;
+  } catch (error) {
+    stopChildren('SIGTERM');
+    console.error(error instanceof ScriptError ? error.message : error);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,112 @@
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
+import { fingerprint } from './fingerprint.js';
+import { fromRoot, ROOT } from './paths.js';
+import { runQuietly } from './processes.js';
+import { withProgress } from './progress.js';
+import { setUpToolchain } from './toolchain.js';
+
+/**
+ * @typedef {object} Step
+ * @property {string} name
+ * @property {string} label
+ * @property {string} command
+ * @property {string[]} inputs
+ * @property {string} output The step runs again if this is missing.
+ * @property {unknown} [settings] Whatever else shapes the output.
+ */
+
+const WORKSPACES = ['contract', 'backend', 'frontend', 'e2e', 'bench'];
+
+/** @type {Step} */
+const DEPENDENCIES = {
+  name: 'dependencies',
+  label: 'Installing dependencies',
+  command: 'pnpm install --frozen-lockfile',
+  inputs: [
+    'pnpm-lock.yaml',
+    'pnpm-workspace.yaml',
+    ...WORKSPACES.map((workspace) => `${workspace}/package.json`),
+  ],
+  output: 'node_modules/.pnpm',
+};
+
+/** @type {Step} */
+const CONTRACT = {
+  name: 'contract',
+  label: 'Building the contract',
+  command: 'pnpm -C contract build',
+  inputs: ['pnpm-lock.yaml', 'tsconfig.base.json', 'contract'],
+  output: 'contract/dist/index.js',
+};
+
+/** @type {Step} */
+const BACKEND = {
+  name: 'backend',
+  label: 'Building the backend',
+  command: 'pnpm -C backend build',
+  inputs: [
+    ...CONTRACT.inputs,
+    'backend/src',
+    'backend/package.json',
+    'backend/tsconfig.json',
+  ],
+  output: 'backend/dist/main.js',
+};
+
+/** @type {Step} */
+const PLACES = {
+  name: 'places',
+  label: 'Building the postcode and place tables',
+  command: 'pnpm -C backend run --if-present build:places',
+  inputs: ['backend/package.json', 'backend/src/places'],
+  output: 'backend/dist',
+};
+
+/** @type {Step} */
+const WEB_APP = {
+  name: 'web-app',
+  label: 'Building the web app',
+  command: 'pnpm -C frontend run --if-present build',
+  inputs: ['pnpm-lock.yaml', 'contract', 'frontend'],
+  output: 'frontend/dist/index.html',
+  settings: Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+};
+
+/** @param {Step} step */
+async function runIfChanged({ name, label, command, output, ...sources }) {
+  const stampFile = fromRoot('.toolchain', 'stamps', name);
+  const stamp = fingerprint({ root: ROOT, ...sources });
+  const isCurrent =
+    existsSync(fromRoot(output)) &&
+    existsSync(stampFile) &&
+    readFileSync(stampFile, 'utf8') === stamp;
+  if (isCurrent) return;
+
+  // Removed first, so that an interrupted step never passes for a finished one.
+  rmSync(stampFile, { force: true });
+  await withProgress(label, () => runQuietly(command.split(' ')));
+  mkdirSync(path.dirname(stampFile), { recursive: true });
+  writeFileSync(stampFile, stamp);
+}
+
+export async function install() {
+  await setUpToolchain();
+  await runIfChanged(DEPENDENCIES);
+}
+
+export async function buildServer() {
+  for (const step of [CONTRACT, BACKEND, PLACES]) await runIfChanged(step);
+}
+
+export async function buildEverything() {
+  await Promise.all([buildServer(), runIfChanged(WEB_APP)]);
+}
