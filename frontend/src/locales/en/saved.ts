@@ -1,1 +1,23 @@
-export const saved = {};
+export const saved = {
+  title: 'Saved',
+  tabs: 'Saved or hidden ads',
+  tab: { saved: 'Saved', hidden: 'Hidden' },
+  empty: {
+    saved: {
+      title: 'No saved ads yet',
+      hint: 'Tap the heart on an ad or on the map to keep it here.',
+    },
+    hidden: {
+      title: 'No hidden ads',
+      hint: 'Ads that you hide leave your list and map, and wait here.',
+    },
+  },
+  search: 'Search an area',
+  note: 'Your note: %{note}',
+  closed: {
+    paused: 'Paused by the advertiser, and closed to new messages.',
+    let: 'This has been let, and is closed to new messages.',
+  },
+  gone: 'This ad is no longer available.',
+  remove: 'Remove',
+};
