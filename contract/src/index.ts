@@ -4,6 +4,7 @@ export * from './ad-status.ts';
 export * from './ad-wording.ts';
 export * from './ads.ts';
 export * from './auth.ts';
+export * from './basemap.ts';
 export * from './common.ts';
 export * from './conversations.ts';
 export * from './criteria.ts';
