@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { t } from '../../locales';
+import { useAppTheme } from '../../styles';
+import { IconAction } from './buttons';
+import { FieldMessage } from './text-field';
+
+/** Days are YYYY-MM-DD. */
+export type DateFieldProps = {
+  label: string;
+  value: string | null | undefined;
+  onChange: (day: string) => void;
+  onClear?: () => void;
+  minimum?: string;
+  error?: string;
+  hint?: string;
+};
+
+/** The label, underline and message that the phone's and the web's date fields share. */
+export function DateFieldFrame({
+  label,
+  value,
+  onClear,
+  error,
+  hint,
+  children,
+}: DateFieldProps & { children: ReactNode }): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View>
+      <Text
+        variant="bodySmall"
+        style={{ color: error ? colors.error : colors.onSurfaceVariant }}
+      >
+        {label}
+      </Text>
+      <View
+        style={[
+          styles.line,
+          { borderColor: error ? colors.error : colors.outline },
+        ]}
+      >
+        {children}
+        {value && onClear ? (
+          <IconAction
+            icon="close"
+            label={t('common.clearField', { label })}
+            onPress={onClear}
+          />
+        ) : null}
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
+});

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../locales';
+import { space, TOUCH_TARGET, useAppTheme } from '../../styles';
+import { IconAction } from './buttons';
+
+export function useIsTabScreen(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}
+
+export function useGoBack(): () => void {
+  const navigation = useNavigation();
+  return () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs');
+}
+
+export type TopBarProps = {
+  title?: string;
+  actions?: ReactNode;
+  /** Replaces going back. Null hides the arrow, which tabs never show. */
+  onBack?: (() => void) | null;
+  /** Fills the bar in place of the title. */
+  children?: ReactNode;
+};
+
+export function TopBar({
+  title,
+  actions,
+  onBack,
+  children,
+}: TopBarProps): ReactNode {
+  const { colors } = useAppTheme();
+  const { top } = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const hasBack = !useIsTabScreen() && onBack !== null;
+  const sideStyle = children ? styles.side : [styles.side, styles.balanced];
+
+  return (
+    <View style={{ paddingTop: top, backgroundColor: colors.background }}>
+      <View style={styles.bar}>
+        <View style={sideStyle}>
+          {hasBack && (
+            <IconAction
+              icon="arrow-left"
+              label={t('common.back')}
+              onPress={onBack ?? goBack}
+            />
+          )}
+        </View>
+        {children ? (
+          <View style={styles.custom}>{children}</View>
+        ) : (
+          title && (
+            <Text
+              role="heading"
+              variant="titleLarge"
+              numberOfLines={1}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+          )
+        )}
+        <View style={[sideStyle, styles.end]}>{actions}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
+  side: { flexDirection: 'row', alignItems: 'center' },
+  balanced: { flexGrow: 1, minWidth: TOUCH_TARGET },
+  end: { justifyContent: 'flex-end' },
+  custom: { flex: 1 },
+  title: { flexShrink: 1, textAlign: 'center' },
+});

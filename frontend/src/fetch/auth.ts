@@ -1,0 +1,31 @@
+import type {
+  CodeRequest,
+  TokenReply,
+  TokenRequest,
+} from '@flatshare/contract';
+import { beginSession, endSession } from '../stores/session';
+import { api } from './client';
+
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
+export async function requestCode(request: CodeRequest): Promise<void> {
+  await api.post('auth/code', request);
+}
+
+export async function signIn(request: TokenRequest): Promise<void> {
+  const { data } = await api.post<TokenReply>('auth/token', request);
+  await beginSession(data.token);
+}
+
+/** The device forgets the account even if the server cannot be told. */
+export async function signOut(): Promise<void> {
+  await api
+    .delete('auth/token', { timeout: SIGN_OUT_TIMEOUT_MS })
+    .catch(() => undefined);
+  await endSession();
+}
+
+export async function requestDeletion(): Promise<void> {
+  await api.post('deletion-request');
+  await endSession();
+}

@@ -1,0 +1,21 @@
+export const welcome = {
+  headline: 'Find your place,\nand your people',
+  pitch: 'Rooms, whole homes and flatmates, anywhere in the UK.',
+  email: 'E-mail address',
+  emailHint: 'We send you a code, so there is no password to remember.',
+  sendCode: 'Send me a code',
+  codeTitle: 'Check your e-mail',
+  codeSent: 'We sent a six-digit code to %{email}. It works for ten minutes.',
+  code: 'Six-digit code',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  onboarding: {
+    aboutTitle: 'A little about you',
+    aboutIntro: 'People see this when you write to them or post an ad.',
+    roleTitle: 'What brings you here?',
+    roleIntro: 'This only decides what you see first. You can always do both.',
+    step: 'Step %{step} of 2',
+    finish: 'Get started',
+  },
+};
