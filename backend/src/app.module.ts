@@ -1,0 +1,29 @@
+import { Module } from '@nestjs/common';
+import { AdsModule } from './ads/ads.module.ts';
+import { AuthModule } from './auth/auth.module.ts';
+import { ConversationsModule } from './conversations/conversations.module.ts';
+import { NoticesModule } from './notices/notices.module.ts';
+import { PhotosModule } from './photos/photos.module.ts';
+import { PlacesModule } from './places/places.module.ts';
+import { ProfilesModule } from './profiles/profiles.module.ts';
+import { PurchasesModule } from './purchases/purchases.module.ts';
+import { RealtimeModule } from './realtime/realtime.module.ts';
+import { SearchModule } from './search/search.module.ts';
+import { SupportModule } from './support/support.module.ts';
+
+@Module({
+  imports: [
+    AuthModule,
+    RealtimeModule,
+    NoticesModule,
+    ProfilesModule,
+    PlacesModule,
+    PhotosModule,
+    AdsModule,
+    SearchModule,
+    ConversationsModule,
+    PurchasesModule,
+    SupportModule,
+  ],
+})
+export class AppModule {}

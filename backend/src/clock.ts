@@ -1,0 +1,6 @@
+/** The only source of the time, so that tests can move it. */
+export class Clock {
+  now(): Date {
+    return new Date();
+  }
+}

@@ -1,0 +1,42 @@
+import type { INestApplication } from '@nestjs/common';
+import { IoAdapter } from '@nestjs/platform-socket.io';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Server, ServerOptions } from 'socket.io';
+import { createSocketPool } from '../db/postgres.ts';
+import type { Env } from '../env.ts';
+import { MAX_SOCKET_PACKET_BYTES } from '../limits.ts';
+import { logger } from '../logger.ts';
+
+export const SOCKET_PATH = '/api/socket';
+
+/** On PostgreSQL, events reach sockets that are connected to other servers too. */
+export class SocketAdapter extends IoAdapter {
+  private readonly pool: ReturnType<typeof createSocketPool> | undefined;
+
+  constructor({ app, env }: { app: INestApplication; env: Env }) {
+    // One event at a time from each socket keeps a person's messages in the order they were sent.
+    super(app, { maxConcurrentMessages: 1, maxWaitingMessages: 1000 });
+    this.pool = env.databaseUrl ? createSocketPool(env.databaseUrl) : undefined;
+  }
+
+  override createIOServer(port: number, options?: ServerOptions): Server {
+    const server = super.createIOServer(port, {
+      ...options,
+      path: SOCKET_PATH,
+      transports: ['websocket'],
+      serveClient: false,
+      maxHttpBufferSize: MAX_SOCKET_PACKET_BYTES,
+    } as ServerOptions) as Server;
+    if (this.pool)
+      server.adapter(
+        createAdapter(this.pool, {
+          errorHandler: (error) => logger.warn({ error }, 'event not relayed'),
+        }),
+      );
+    return server;
+  }
+
+  override async dispose(): Promise<void> {
+    await this.pool?.end();
+  }
+}
