@@ -15,6 +15,8 @@ export default {
           moduleResolution: 'bundler',
           target: 'es2023',
           isolatedModules: true,
+          esModuleInterop: true,
+          rewriteRelativeImportExtensions: false,
           experimentalDecorators: true,
           emitDecoratorMetadata: true,
         },

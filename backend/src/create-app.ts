@@ -10,6 +10,7 @@ import {
   FastifyAdapter,
   type NestFastifyApplication,
 } from '@nestjs/platform-fastify';
+import type { FastifyReply } from 'fastify';
 import { invalidInput } from './api-error.ts';
 import { AppModule } from './app.module.ts';
 import { Clock } from './clock.ts';
@@ -36,7 +37,8 @@ export async function createApp({
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: env.trustedProxies.length > 0 && env.trustedProxies,
     skipMiddie: true,
-    frameworkErrors: (error, _request, reply) => sendError(reply, error),
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
+      sendError(reply, error),
   });
   adapter.getInstance().decorateRequest('viewer', null);
 

@@ -10,7 +10,9 @@ import { SessionsService } from './sessions.service.ts';
 import { IS_PUBLIC } from './viewer.ts';
 
 export function readBearerToken(request: FastifyRequest): string {
-  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+  return (
+    /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
+  );
 }
 
 @Injectable()

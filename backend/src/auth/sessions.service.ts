@@ -3,10 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { notSignedIn } from '../api-error.ts';
 import { Clock } from '../clock.ts';
-import {
-  dbFindSessionUser,
-  dbInsertSession,
-} from '../db/functions/sign-in.ts';
+import { dbFindSessionUser, dbInsertSession } from '../db/functions/sign-in.ts';
 import type { Viewer } from './viewer.ts';
 
 type Claims = { sid: string };

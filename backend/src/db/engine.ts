@@ -1,9 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
+type Rows<Row> = { rows: Row[] };
+
 // An interface, since drizzle fills in `this['row']`.
 interface RowsResult extends PgQueryResultHKT {
-  type: { rows: this['row'][] };
+  type: Rows<this['row']>;
 }
 
 /** What both drivers have in common. A raw `execute` gives `{ rows }`. */

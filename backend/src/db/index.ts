@@ -89,7 +89,9 @@ export function withJobLock(job: {
 }
 
 /** For hot paths: builds a `.prepare(name)` query once rather than on every call. */
-export function prepareOnce<Query>(build: (db: Database) => Query): () => Query {
+export function prepareOnce<Query>(
+  build: (db: Database) => Query,
+): () => Query {
   const queries = new WeakMap<Database, Query>();
   return () => {
     const db = getDb();
