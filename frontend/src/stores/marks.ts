@@ -1,9 +1,18 @@
-import type { AdCard, KeptMark, Mark, MarkedIds } from '@flatshare/contract';
+import type {
+  AdCard,
+  KeptMark,
+  Mark,
+  MarkedAd,
+  MarkedIds,
+} from '@flatshare/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { onSignOut } from './session';
 
-const MAX_UNLISTED_CARDS = 200;
+// A card is about 1 kB and a note at most as much: inside Android's 2 MB a key.
+const MAX_LATEST_CARDS = 50;
+export const MAX_OFFLINE_SAVED = 200;
 
 type Marks = Record<string, KeptMark>;
 
@@ -12,8 +21,10 @@ export type MarksState = {
   marks: Marks;
   /** For each ad with a tap on its way, the mark to go back to. */
   unsettled: Record<string, Mark>;
-  /** Cards marked since their list was last fetched, the latest first. */
-  unlisted: AdCard[];
+  /** The cards last marked, latest first, which a list may not hold yet. */
+  latestCards: AdCard[];
+  /** The start of the saved list, for a cold start offline. */
+  offlineSaved: MarkedAd[];
   /** Hides less unhides that the server has confirmed since the app opened. */
   confirmedHides: number;
 };
@@ -23,15 +34,17 @@ export const useMarksStore = create<MarksState>()(
     (): MarksState => ({
       marks: {},
       unsettled: {},
-      unlisted: [],
+      latestCards: [],
+      offlineSaved: [],
       confirmedHides: 0,
     }),
     {
       name: 'marks',
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: ({ marks, unsettled, unlisted }) => ({
+      partialize: ({ marks, unsettled, latestCards, offlineSaved }) => ({
         marks: overlay(marks, unsettled),
-        unlisted,
+        latestCards,
+        offlineSaved,
       }),
     },
   ),
@@ -80,16 +93,16 @@ export function showMark({
   card: AdCard | undefined;
   mark: Mark;
 }): void {
-  useMarksStore.setState(({ marks, unsettled, unlisted }) => ({
+  useMarksStore.setState(({ marks, unsettled, latestCards }) => ({
     marks: overlay(marks, { [adId]: mark }),
     unsettled: { [adId]: marks[adId] ?? 'none', ...unsettled },
-    unlisted:
+    latestCards:
       card && mark !== 'none'
-        ? [card, ...unlisted.filter(({ id }) => id !== adId)].slice(
+        ? [card, ...latestCards.filter(({ id }) => id !== adId)].slice(
             0,
-            MAX_UNLISTED_CARDS,
+            MAX_LATEST_CARDS,
           )
-        : unlisted,
+        : latestCards,
   }));
 }
 
@@ -146,17 +159,8 @@ export function receiveMarks({
   });
 }
 
-/** A fresh list holds every card whose mark had settled when it was asked for. */
-export function forgetListedCards({
-  mark,
-  whenAsked,
-}: {
-  mark: KeptMark;
-  whenAsked: MarksState;
-}): void {
-  useMarksStore.setState(({ unlisted }) => ({
-    unlisted: unlisted.filter(
-      ({ id }) => whenAsked.marks[id] !== mark || id in whenAsked.unsettled,
-    ),
-  }));
+export function keepSavedOffline(items: MarkedAd[]): void {
+  useMarksStore.setState({ offlineSaved: items.slice(0, MAX_OFFLINE_SAVED) });
 }
+
+onSignOut(() => useMarksStore.setState(useMarksStore.getInitialState()));

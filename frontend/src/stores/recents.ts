@@ -2,6 +2,7 @@ import type { AdCard, Criteria, Sort } from '@flatshare/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { onSignOut } from './session';
 
 // Together about 140 kB, well inside the 2 MB that Android allows one key.
 export const MAX_RECENT_ADS = 20;
@@ -81,3 +82,5 @@ export function recordSearch(search: RecentSearch): void {
 export function clearRecentSearches(): void {
   useRecentsStore.setState({ searches: [] });
 }
+
+onSignOut(() => useRecentsStore.setState(useRecentsStore.getInitialState()));

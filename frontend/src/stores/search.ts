@@ -2,6 +2,7 @@ import type { Criteria, Point, RentPeriod, Sort } from '@flatshare/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { onSignOut } from './session';
 
 export type SearchView = 'list' | 'map';
 export type MyPlace = Point & { label: string };
@@ -86,3 +87,5 @@ export const useSearchStore = create<SearchState>()(
     },
   ),
 );
+
+onSignOut(() => useSearchStore.setState(useSearchStore.getInitialState()));

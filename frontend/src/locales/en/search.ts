@@ -60,7 +60,7 @@ export const search = {
     addField: 'Add another area',
     myPlaceField: 'Your work, campus or postcode',
     clear: 'Clear the text',
-    noMatch: 'No place called “%{typed}”',
+    noMatch: 'No place matches that',
     noMatchHint: 'Check the spelling, or try a nearby town or a postcode.',
     useLocation: 'Use my location',
     locating: 'Finding you…',

@@ -1,0 +1,73 @@
+import {
+  AGE_BAND_YEARS,
+  type Criteria,
+  type Profile,
+  type Welcome,
+} from '@flatshare/contract';
+
+/** Someone of 24 would live with people of 26. */
+const AGE_SLACK_YEARS = 3;
+const YOUNGEST = AGE_BAND_YEARS['18-24'].min;
+const OLDEST = AGE_BAND_YEARS['55+'].max;
+
+export type Seeker = Pick<Profile, 'ageBand' | 'occupation' | 'smoker'>;
+
+function getOwnCriteria({ ageBand, occupation, smoker }: Seeker): Criteria {
+  const criteria: Criteria = {};
+  if (ageBand) {
+    const { min, max } = AGE_BAND_YEARS[ageBand];
+    criteria.flatmateAgeMin =
+      min > YOUNGEST ? min - AGE_SLACK_YEARS : undefined;
+    criteria.flatmateAgeMax = max < OLDEST ? max + AGE_SLACK_YEARS : undefined;
+  }
+  if (occupation === 'professional') {
+    criteria.flatmateOccupations = ['professional'];
+  }
+  if (smoker !== null) criteria.noSmoking = smoker ? undefined : true;
+  return criteria;
+}
+
+function getOwnWelcomes({ occupation, smoker }: Seeker): Welcome[] {
+  const welcomes: Welcome[] = [];
+  if (occupation === 'student') welcomes.push('students');
+  if (smoker) welcomes.push('smokers');
+  return welcomes;
+}
+
+export function isSuited({
+  criteria,
+  seeker,
+}: {
+  criteria: Criteria;
+  seeker: Seeker;
+}): boolean {
+  return (
+    getOwnWelcomes(seeker).every((who) => criteria.welcomes?.includes(who)) &&
+    Object.entries(getOwnCriteria(seeker)).every(
+      ([key, value]) =>
+        String(criteria[key as keyof Criteria]) === String(value),
+    )
+  );
+}
+
+/** Switches the profile's filters on or off, and keeps welcomes that a profile cannot know, such as pets. */
+export function getSuitsMePatch({
+  criteria,
+  seeker,
+  isOn,
+}: {
+  criteria: Criteria;
+  seeker: Seeker;
+  isOn: boolean;
+}): Criteria {
+  const own = getOwnCriteria(seeker);
+  const ownWelcomes = getOwnWelcomes(seeker);
+  const otherWelcomes = (criteria.welcomes ?? []).filter(
+    (who) => !ownWelcomes.includes(who),
+  );
+  if (isOn) return { ...own, welcomes: [...otherWelcomes, ...ownWelcomes] };
+  return {
+    ...Object.fromEntries(Object.keys(own).map((key) => [key, undefined])),
+    welcomes: otherWelcomes,
+  };
+}
