@@ -6,6 +6,7 @@ import {
   councilTaxBandSchema,
 } from './ad-fields.ts';
 import { findRefusedWording } from './ad-wording.ts';
+import type { Ad, AdCopyRequest } from './ads.ts';
 import { formatPounds, getDepositCap } from './money.ts';
 import type { Nation } from './places.ts';
 
@@ -31,6 +32,12 @@ export function needsLandlordRegistration({
   nation: Nation | null;
 }): boolean {
   return nation === 'scotland' && isLetFromOutside(advertiserType);
+}
+
+/** Numbers look like 123456/260/12345, but councils and agents write them in many ways. */
+function isPlausibleRegistration(typed: string): boolean {
+  const digitCount = typed.replace(/\D/g, '').length;
+  return digitCount >= 5 || /\bpending\b/i.test(typed);
 }
 
 /** Ordinary tenancies in England and Scotland have no fixed term, so a stay there is only a wish. */
@@ -79,6 +86,40 @@ export function settleAdFields(fields: AdFields): AdFields {
       ])),
     ...(fields.billsIncluded && blank(['billsCovered', 'billsEstimatePcm'])),
     ...(fields.propertyType === 'studio' && { bedrooms: 1 }),
+  };
+}
+
+type CopyPurpose = AdCopyRequest['purpose'];
+
+export function canCopyAd({
+  ad,
+  purpose,
+}: {
+  ad: Pick<Ad, 'type' | 'status'>;
+  purpose: CopyPurpose;
+}): boolean {
+  if (purpose === 'relist') return ad.status === 'let';
+  return ad.type === 'room' && ad.status !== 'removed';
+}
+
+export function copyAdFields({
+  fields,
+  purpose,
+}: {
+  fields: AdFields;
+  purpose: CopyPurpose;
+}): AdFields {
+  if (purpose === 'relist') return fields;
+  return {
+    ...fields,
+    ...blank([
+      'title',
+      'rent',
+      'deposit',
+      'roomSize',
+      'availableFrom',
+      'partWeek',
+    ]),
   };
 }
 
@@ -131,6 +172,17 @@ export function findAdProblems({ fields, nation }: AdInNation): AdProblems {
   ) {
     problems.councilTaxBand =
       'That band does not exist where this property is.';
+  }
+  if (
+    fields.landlordRegistration !== null &&
+    needsLandlordRegistration({
+      advertiserType: fields.advertiserType,
+      nation,
+    }) &&
+    !isPlausibleRegistration(fields.landlordRegistration)
+  ) {
+    problems.landlordRegistration =
+      'Give the number, such as 123456/260/12345, or “pending”.';
   }
   for (const name of ['title', 'description', 'householdNotes'] as const) {
     const reason = findRefusedWording(fields[name] ?? '');

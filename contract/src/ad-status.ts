@@ -36,6 +36,13 @@ export function canOwnerMove({
   return OWNER_MOVES[from].includes(to);
 }
 
+/** The ads that anyone may read. Search shows only the live ones. */
+export const PUBLIC_AD_STATUSES: AdStatus[] = ['live', 'paused', 'let'];
+
+export function isOpenToChanges(status: AdStatus): boolean {
+  return status !== 'let' && status !== 'removed';
+}
+
 /** Whether a boost, early access or a plan that ends at `until` still runs. */
 export function isRunning({
   until,

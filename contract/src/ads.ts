@@ -11,6 +11,9 @@ import {
 import { publicProfileSchema } from './profile.ts';
 import { listParam } from './query-string.ts';
 
+/** Drafts and let ads count too. */
+export const MAX_ADS_PER_USER = 1000;
+
 /** What a list shows of a published ad. It is the same for every viewer. */
 export const adCardSchema = adFieldsSchema
   .pick({

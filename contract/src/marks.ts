@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { adCardSchema } from './ads.ts';
 import { cursorSchema, idSchema, textSchema } from './common.ts';
 
+/** So many saved ads, and so many hidden ones. */
+export const MAX_MARKS_OF_A_KIND = 5000;
+
 export const markSchema = z.enum(['saved', 'hidden', 'none']);
 export type Mark = z.infer<typeof markSchema>;
 
