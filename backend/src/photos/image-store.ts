@@ -1,0 +1,111 @@
+import { randomBytes } from 'node:crypto';
+import { readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Injectable, Logger } from '@nestjs/common';
+import { ApiError } from '../api-error.ts';
+import { dbFindImageKeysInUse } from '../db/functions/images.ts';
+import { Env } from '../env.ts';
+import {
+  imageFileName,
+  type StoredImage,
+  thumbnailFileName,
+} from './image-urls.ts';
+import { prepareImage } from './prepare-image.ts';
+import { writeDurably } from './write-durably.ts';
+
+const PRIVATE_PREFIX = 'private-';
+const PUBLIC_FILE_NAME = /^[0-9a-f]{32}(-small)?\.jpg$/;
+const DISK_FULL_CODES: unknown[] = ['ENOSPC', 'EDQUOT'];
+
+function toFilePath(photoDir: string, fileName: string): string {
+  const folder = fileName.startsWith(PRIVATE_PREFIX)
+    ? 'private'
+    : fileName.slice(0, 2);
+  return join(photoDir, folder, fileName);
+}
+
+/** Where an image lies on disk: the only way to a private one. */
+export function imagePath({
+  photoDir,
+  key,
+}: {
+  photoDir: string;
+  key: string;
+}): string {
+  return toFilePath(photoDir, imageFileName(key));
+}
+
+function errorCodeOf(error: unknown): string | undefined {
+  return (error as NodeJS.ErrnoException).code;
+}
+
+@Injectable()
+export class ImageStore {
+  private readonly logger = new Logger(ImageStore.name);
+
+  constructor(private readonly env: Env) {}
+
+  /** Call before the transaction that stores the key, so that no row names a missing file. */
+  async save({
+    bytes,
+    isPrivate = false,
+  }: {
+    bytes: Buffer;
+    isPrivate?: boolean;
+  }): Promise<StoredImage> {
+    const { full, thumbnail, blurhash } = await prepareImage(bytes);
+    const imageKey = `${isPrivate ? PRIVATE_PREFIX : ''}${randomBytes(16).toString('hex')}`;
+    const [fullPath, thumbnailPath] = this.pathsOf(imageKey);
+    try {
+      await writeDurably({ path: fullPath, bytes: full });
+      if (!isPrivate) {
+        await writeDurably({ path: thumbnailPath, bytes: thumbnail });
+      }
+    } catch (error) {
+      await this.deleteFiles(imageKey);
+      if (!DISK_FULL_CODES.includes(errorCodeOf(error))) throw error;
+      this.logger.error(`The disk that holds ${this.env.photoDir} is full.`);
+      throw new ApiError({
+        status: 507,
+        code: 'storage_full',
+        message: 'We have no room to store photos just now. Try again later.',
+      });
+    }
+    return { imageKey, blurhash };
+  }
+
+  /** Call after the transaction that dropped the keys. One that any row still names is kept. */
+  async remove(keys: string[]): Promise<void> {
+    if (keys.length === 0) return;
+    const keysInUse = await dbFindImageKeysInUse({ keys });
+    for (const key of new Set(keys)) {
+      if (!keysInUse.has(key)) await this.deleteFiles(key);
+    }
+  }
+
+  async readPublicFile(fileName: string): Promise<Buffer | undefined> {
+    if (!PUBLIC_FILE_NAME.test(fileName)) return undefined;
+    try {
+      return await readFile(toFilePath(this.env.photoDir, fileName));
+    } catch (error) {
+      if (errorCodeOf(error) === 'ENOENT') return undefined;
+      throw error;
+    }
+  }
+
+  private pathsOf(key: string): [full: string, thumbnail: string] {
+    return [
+      toFilePath(this.env.photoDir, imageFileName(key)),
+      toFilePath(this.env.photoDir, thumbnailFileName(key)),
+    ];
+  }
+
+  /** The action that dropped the image has already happened, so a failure is only logged. */
+  private async deleteFiles(key: string): Promise<void> {
+    for (const path of this.pathsOf(key)) {
+      await rm(path, { force: true }).catch((error: unknown) =>
+        this.logger.error(`Could not delete ${path}: ${errorCodeOf(error)}`),
+      );
+    }
+  }
+}
