@@ -1,0 +1,126 @@
+import {
+  idParamsSchema,
+  idSchema,
+  type KeptMark,
+  type MarkChange,
+  markChangeSchema,
+  type MarkedAdsPage,
+  type MarkedAdsQuery,
+  markedAdsQuerySchema,
+  type MarkedIds,
+  MAX_MARKS_OF_A_KIND,
+  type NoteChange,
+  noteChangeSchema,
+} from '@flatshare/contract';
+import {
+  Body,
+  Controller,
+  Get,
+  HttpCode,
+  Param,
+  Put,
+  Query,
+} from '@nestjs/common';
+import { z } from 'zod';
+import { notFound } from '../api-error.ts';
+import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
+import { Clock } from '../clock.ts';
+import { readCursor, writeCursor } from '../cursor.ts';
+import { dbGetAdCardRows } from '../db/functions/ad-cards.ts';
+import {
+  dbClearMark,
+  dbCountMarksBeside,
+  dbListMarkedIds,
+  dbListMarks,
+  dbSetMark,
+  dbSetSavedAdNote,
+  type MarkPosition,
+} from '../db/functions/marks.ts';
+import { toAdCard } from './ad-card.ts';
+import { conflict } from './own-ad.ts';
+
+const PAGE_SIZE = 50;
+
+const positionSchema = z
+  .tuple([z.int().min(0).max(Date.UTC(9999, 0)), idSchema])
+  .transform(([time, adId]): MarkPosition => ({
+    createdAt: new Date(time),
+    adId,
+  }));
+
+@Controller()
+export class MarksController {
+  constructor(private readonly clock: Clock) {}
+
+  @Put('ads/:id/mark')
+  @HttpCode(204)
+  async setMark(
+    @CurrentViewer() { id: userId }: Viewer,
+    @Param({ schema: idParamsSchema }) { id: adId }: { id: string },
+    @Body({ schema: markChangeSchema }) { mark }: MarkChange,
+  ): Promise<void> {
+    if (mark === 'none') return dbClearMark({ userId, adId });
+
+    const otherCount = await dbCountMarksBeside({ userId, adId, mark });
+    if (otherCount === undefined) throw notFound();
+    if (otherCount >= MAX_MARKS_OF_A_KIND) {
+      throw conflict({
+        code: 'too_many_marks',
+        message: `You have ${MAX_MARKS_OF_A_KIND} ${mark} ads, which is the most. Clear some first.`,
+      });
+    }
+    await dbSetMark({ userId, adId, mark, now: this.clock.now() });
+  }
+
+  @Put('ads/:id/note')
+  @HttpCode(204)
+  async setNote(
+    @CurrentViewer() { id: userId }: Viewer,
+    @Param({ schema: idParamsSchema }) { id: adId }: { id: string },
+    @Body({ schema: noteChangeSchema }) { note }: NoteChange,
+  ): Promise<void> {
+    if (await dbSetSavedAdNote({ userId, adId, note })) return;
+    throw conflict({
+      code: 'not_saved',
+      message: 'Save this ad to keep a note on it.',
+    });
+  }
+
+  @Get('marks')
+  async listMarkedIds(@CurrentViewer() viewer: Viewer): Promise<MarkedIds> {
+    const ids: Record<KeptMark, string[]> = { saved: [], hidden: [] };
+    for (const { adId, mark } of await dbListMarkedIds({ userId: viewer.id })) {
+      ids[mark].push(adId);
+    }
+    return ids;
+  }
+
+  @Get('marks/ads')
+  async listMarkedAds(
+    @CurrentViewer() viewer: Viewer,
+    @Query({ schema: markedAdsQuerySchema }) { mark, cursor }: MarkedAdsQuery,
+  ): Promise<MarkedAdsPage> {
+    const rows = await dbListMarks({
+      userId: viewer.id,
+      mark,
+      after: cursor
+        ? readCursor({ cursor, schema: positionSchema })
+        : undefined,
+      limit: PAGE_SIZE + 1,
+    });
+    const marks = rows.slice(0, PAGE_SIZE);
+    const cards = await dbGetAdCardRows({ ids: marks.map(({ adId }) => adId) });
+    const cardById = new Map(cards.map((row) => [row.id, toAdCard(row)]));
+    const last = rows.length > PAGE_SIZE ? marks.at(-1) : undefined;
+    return {
+      items: marks.map(({ adId, note }) => ({
+        adId,
+        note,
+        ad: cardById.get(adId) ?? null,
+      })),
+      nextCursor: last
+        ? writeCursor([last.createdAt.getTime(), last.adId])
+        : null,
+    };
+  }
+}
