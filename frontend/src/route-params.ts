@@ -17,7 +17,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** The query of a `/search?…` link. */
   Search: Record<string, string> | undefined;
-  PlacePicker: { mode?: string } | undefined;
+  PlacePicker:
+    { purpose?: 'new-search' | 'edit-search' | 'my-place' } | undefined;
   Filters: undefined;
   Ad: { adId: string };
   Gallery: { adId: string; index?: number };

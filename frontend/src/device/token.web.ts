@@ -1,4 +1,4 @@
-const TOKEN_KEY = 'session-token';
+const TOKEN_KEY = 'flatshare.token';
 
 export async function readToken(): Promise<string | null> {
   return localStorage.getItem(TOKEN_KEY);

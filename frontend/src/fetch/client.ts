@@ -1,7 +1,7 @@
 import { type ApiErrorBody, apiErrorSchema } from '@flatshare/contract';
 import NetInfo from '@react-native-community/netinfo';
 import axios, { AxiosError, isAxiosError } from 'axios';
-import { toPhotoForm } from '../device/photo-part';
+import { toPhotoForm } from '../device/photo-files';
 import { SERVER_URL } from '../device/server-address';
 import { t } from '../locales';
 import { endSession, useSessionStore } from '../stores/session';

@@ -1,4 +1,11 @@
 import type { ReactNode } from 'react';
+import {
+  type Control,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  useController,
+} from 'react-hook-form';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { t } from '../../locales';
@@ -142,6 +149,30 @@ export function ChoiceChips<Value>({
         />
       ))}
     </ChipGroup>
+  );
+}
+
+export function ControlledChoiceChips<
+  Values extends FieldValues,
+  Name extends Path<Values>,
+  Parsed,
+>({
+  control,
+  name,
+  ...chips
+}: GroupProps & {
+  control: Control<Values, unknown, Parsed>;
+  name: Name;
+  options: readonly Choice<PathValue<Values, Name>>[];
+}): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <ChoiceChips
+      {...chips}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
   );
 }
 

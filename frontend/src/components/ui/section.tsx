@@ -5,6 +5,31 @@ import { radius, space, useAppTheme } from '../../styles';
 import { TextButton } from './buttons';
 import { Icon, type IconName } from './icon';
 
+export function PageIntro({
+  title,
+  message,
+  isLarge = false,
+}: {
+  title: string;
+  message: string;
+  isLarge?: boolean;
+}): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.intro}>
+      <Text
+        role="heading"
+        variant={isLarge ? 'headlineLarge' : 'headlineSmall'}
+      >
+        {title}
+      </Text>
+      <Text variant="bodyLarge" style={{ color: colors.onSurfaceVariant }}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 export function SectionHeading({
   title,
   icon,
@@ -52,6 +77,7 @@ export function SectionPanel({
 }
 
 const styles = StyleSheet.create({
+  intro: { gap: space.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1, fontSize: 17, fontWeight: '700' },
   action: { marginRight: -space.md, marginVertical: -10 },

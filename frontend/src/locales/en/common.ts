@@ -40,6 +40,11 @@ export const common = {
     timeout: 'That is taking too long. Try again.',
     unknown: 'Something went wrong. Try again.',
   },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your ads, drafts and messages are safe.',
+    restart: 'Back to Home',
+  },
   leave: {
     title: 'Discard what you wrote?',
     message: 'It has not been saved.',
@@ -49,6 +54,10 @@ export const common = {
   time: { justNow: 'just now', yesterday: 'Yesterday', today: 'Today' },
   photos: {
     tooLarge: 'A photo was left out because it is over 10 MB.',
+    tooMany: {
+      one: 'There was room for only one more photo.',
+      other: 'There was room for only %{count} more photos.',
+    },
     unreadable: 'A photo was left out because we could not read it.',
     cameraDenied: 'Allow the camera in your settings to take a photo.',
     unavailable: 'We could not open your photos or camera.',

@@ -13,7 +13,7 @@ export const welcome = {
   onboarding: {
     aboutTitle: 'A little about you',
     aboutIntro: 'People see this when you write to them or post an ad.',
-    roleTitle: 'What brings you here?',
+    otherAddress: 'Use another e-mail address',
     roleIntro: 'This only decides what you see first. You can always do both.',
     step: 'Step %{step} of 2',
     finish: 'Get started',

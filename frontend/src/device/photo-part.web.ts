@@ -1,5 +1,0 @@
-export async function toPhotoForm(uri: string): Promise<FormData> {
-  const form = new FormData();
-  form.append('photo', await (await fetch(uri)).blob(), 'photo.jpg');
-  return form;
-}

@@ -1,0 +1,29 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import type { TabParams } from '../route-params';
+import { HomeScreen } from '../screens/home';
+import { MyAdsScreen } from '../screens/my-ads';
+import { SavedScreen } from '../screens/saved';
+import { TabBar } from './tab-bar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Saved" component={SavedScreen} />
+      <Tabs.Screen name="MyAds" component={MyAdsScreen} />
+    </Tabs.Navigator>
+  );
+}
