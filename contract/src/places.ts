@@ -42,6 +42,7 @@ export const placeKindSchema = z.enum([
   'town',
   'neighbourhood',
   'borough',
+  'region',
   'postcode_district',
   'postcode_sector',
   'postcode',
