@@ -9,7 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { profileReference } from './accounts.ts';
-import { createdAtColumn, idColumn } from './columns.ts';
+import { createdAtColumn, idColumn, instant } from './columns.ts';
 
 /** One row, moved by the triggers of the `change_log` migration as each write to an ad commits. */
 export const changeCounterTable = pgTable('change_counter', {
@@ -23,7 +23,7 @@ export const adChangeTable = pgTable(
     adId: uuid().primaryKey(),
     changeNumber: bigint({ mode: 'number' }).notNull(),
   },
-  (table) => [index().on(table.changeNumber)],
+  (table) => [index().on(table.changeNumber, table.adId)],
 );
 
 export const savedSearchTable = pgTable(
@@ -40,3 +40,9 @@ export const savedSearchTable = pgTable(
   (table) => [index().on(table.userId)],
 );
 export type SavedSearchRow = typeof savedSearchTable.$inferSelect;
+
+/** One row: ads published up to this time have been matched against the saved searches. */
+export const alertProgressTable = pgTable('alert_progress', {
+  isOnlyRow: boolean().primaryKey().default(true),
+  publishedUntil: instant().notNull(),
+});

@@ -1,0 +1,207 @@
+import { and, eq, gt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { getDb, onlyRow, prepareOnce } from '../index.ts';
+import {
+  adMarkTable,
+  type AdRow,
+  adTable,
+  keywordDocument,
+} from '../schema/ads.ts';
+import { adChangeTable, changeCounterTable } from '../schema/search.ts';
+
+function millisecondsOrZero(time: SQLWrapper): SQL<number> {
+  return sql<number>`coalesce(round(date_part('epoch', ${time}) * 1000), 0)`;
+}
+
+const IS_LIVE = sql`${adTable.status} = 'live'`;
+
+/** Staff SQL could make an ad live that has no place, rent or date to be found by. */
+const IS_SEARCHABLE = sql`${IS_LIVE} and num_nulls(${adTable.lat}, ${adTable.lng}, ${adTable.rentPcm}, ${adTable.availableFrom}, ${adTable.publishedAt}) = 0`;
+
+const STORED_COLUMNS = [
+  'id',
+  'type',
+  'billsIncluded',
+  'minStayMonths',
+  'maxStayMonths',
+  'partWeek',
+  'roomSize',
+  'bedrooms',
+  'propertyType',
+  'furnishing',
+  'amenities',
+  'advertiserType',
+  'stationMiles',
+  'currentFlatmates',
+  'flatmateAgeMin',
+  'flatmateAgeMax',
+  'flatmateOccupations',
+  'genderMix',
+  'pets',
+  'smokingOk',
+  'couplesWelcome',
+  'petsWelcome',
+  'smokersWelcome',
+  'studentsWelcome',
+] as const;
+type StoredColumn = (typeof STORED_COLUMNS)[number];
+
+/** What search knows of a live ad. Times are in milliseconds, and 0 for none. */
+export type SearchableAd = Pick<AdRow, StoredColumn> & {
+  lat: number;
+  lng: number;
+  rentPcm: number;
+  availableFrom: string;
+  publishedAt: number;
+  earlyAccessUntil: number;
+  boostedUntil: number;
+};
+
+const SEARCHABLE_FIELDS = {
+  ...(Object.fromEntries(
+    STORED_COLUMNS.map((name) => [name, adTable[name]]),
+  ) as Pick<typeof adTable, StoredColumn>),
+  lat: sql<number>`${adTable.lat}`,
+  lng: sql<number>`${adTable.lng}`,
+  rentPcm: sql<number>`${adTable.rentPcm}`,
+  availableFrom: sql<string>`to_char(${adTable.availableFrom}, 'YYYY-MM-DD')`,
+  publishedAt: millisecondsOrZero(adTable.publishedAt),
+  earlyAccessUntil: millisecondsOrZero(adTable.earlyAccessUntil),
+  boostedUntil: millisecondsOrZero(adTable.boostedUntil),
+};
+
+function isAmong(column: SQLWrapper, ids: readonly string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+}
+
+const viewerStateQuery = prepareOnce((db) => {
+  const viewerId = sql.placeholder('viewerId');
+  return db
+    .select({
+      changeNumber: changeCounterTable.value,
+      exceptIds: sql<string | null>`(
+        select string_agg(id::text, ',') from (
+          select ad_id as id from ${adMarkTable} where user_id = ${viewerId} and mark = 'hidden'
+          union all select id from ${adTable} where owner_id = ${viewerId} and status = 'live'
+        ) as unwanted)`,
+    })
+    .from(changeCounterTable)
+    .prepare('search_viewer_state');
+});
+
+/** How far the ads have changed, and the viewer's hidden and own ads, in one round trip. */
+export async function dbGetViewerState(
+  viewerId: string,
+): Promise<{ changeNumber: number; exceptIds: string[] }> {
+  const { changeNumber, exceptIds } = onlyRow(
+    await viewerStateQuery().execute({ viewerId }),
+  );
+  return { changeNumber, exceptIds: exceptIds?.split(',') ?? [] };
+}
+
+export async function dbGetChangeNumber(): Promise<number> {
+  return onlyRow(await getDb().select().from(changeCounterTable)).value;
+}
+
+export type ChangePosition = { changeNumber: number; adId: string };
+
+/** `ad` is null where the ad is no longer live, or never was. */
+export type AdChange = ChangePosition & { ad: SearchableAd | null };
+
+const changesQuery = prepareOnce((db) =>
+  db
+    .select({
+      changeNumber: adChangeTable.changeNumber,
+      adId: adChangeTable.adId,
+      ad: SEARCHABLE_FIELDS,
+    })
+    .from(adChangeTable)
+    .leftJoin(adTable, and(eq(adTable.id, adChangeTable.adId), IS_SEARCHABLE))
+    .where(
+      sql`(${adChangeTable.changeNumber}, ${adChangeTable.adId}) > (${sql.placeholder('changeNumber')}, ${sql.placeholder('adId')})`,
+    )
+    .orderBy(adChangeTable.changeNumber, adChangeTable.adId)
+    .limit(sql.placeholder('limit'))
+    .prepare('search_changes'),
+);
+
+export async function dbGetAdChanges({
+  after,
+  limit,
+}: {
+  after: ChangePosition;
+  limit: number;
+}): Promise<AdChange[]> {
+  const rows = await changesQuery().execute({ ...after, limit });
+  return rows.map(({ changeNumber, adId, ad }) => ({
+    changeNumber,
+    adId,
+    ad: ad?.id ? (ad as SearchableAd) : null,
+  }));
+}
+
+/** Each with the users who must not be alerted to it: its owner, and any who have hidden it. */
+export function dbGetAdsToAnnounce(
+  ids: string[],
+): Promise<(SearchableAd & { exceptUserIds: string[] })[]> {
+  return getDb()
+    .select({
+      ...SEARCHABLE_FIELDS,
+      exceptUserIds: sql<
+        string[]
+      >`(array(select user_id from ${adMarkTable} where ad_id = ad.id and mark = 'hidden') || ad.owner_id)::text[]`,
+    })
+    .from(adTable)
+    .where(and(isAmong(adTable.id, ids), IS_SEARCHABLE));
+}
+
+function holdsKeywords(keywords: string): SQL<boolean> {
+  return sql<boolean>`${IS_LIVE} and ${keywordDocument(adTable)} @@ plainto_tsquery('english', ${keywords})`;
+}
+
+export async function dbFindKeywordMatches(
+  keywords: string,
+): Promise<string[]> {
+  const { ids } = onlyRow(
+    await getDb()
+      .select({ ids: sql<string | null>`string_agg(${adTable.id}::text, ',')` })
+      .from(adTable)
+      .where(holdsKeywords(keywords)),
+  );
+  return ids?.split(',') ?? [];
+}
+
+export function dbRecheckKeywords({
+  keywords,
+  changedAfter,
+}: {
+  keywords: string;
+  changedAfter: number;
+}): Promise<{ id: string; isMatch: boolean | null }[]> {
+  return getDb()
+    .select({ id: adChangeTable.adId, isMatch: holdsKeywords(keywords) })
+    .from(adChangeTable)
+    .leftJoin(adTable, eq(adTable.id, adChangeTable.adId))
+    .where(gt(adChangeTable.changeNumber, changedAfter));
+}
+
+/** For each of many keyword searches, which of a few ads match it. */
+export async function dbMatchKeywordsAmong({
+  searches,
+  ids,
+}: {
+  searches: string[];
+  ids: string[];
+}): Promise<Map<string, Set<string>>> {
+  const rows = await getDb()
+    .select({
+      keywords: sql<string>`keywords`,
+      ids: sql<string[]>`array_agg(id::text)`,
+    })
+    .from(
+      sql`(select keywords, plainto_tsquery('english', keywords) as query from unnest(${sql.param(searches)}::text[]) as keywords offset 0) as searches,
+        (select id, ${keywordDocument(adTable)} as document from ${adTable} where ${isAmong(adTable.id, ids)} offset 0) as ads`,
+    )
+    .where(sql`document @@ query`)
+    .groupBy(sql`keywords`);
+  return new Map(rows.map((row) => [row.keywords, new Set(row.ids)]));
+}

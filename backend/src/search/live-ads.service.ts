@@ -1,0 +1,51 @@
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
+import {
+  type ChangePosition,
+  dbGetAdChanges,
+  dbGetChangeNumber,
+} from '../db/functions/search.ts';
+import { AdIndex } from './read-model/ad-index.ts';
+
+const CHANGES_AT_A_TIME = 2000;
+
+/** This server's copy of the live ads. The database is the truth, and the copy catches up with it before any answer. */
+@Injectable()
+export class LiveAdsService implements OnApplicationBootstrap {
+  readonly index = new AdIndex();
+  /** Every change up to this one is in the index. */
+  changeNumber = 0;
+  private position: ChangePosition = {
+    changeNumber: 0,
+    adId: '00000000-0000-0000-0000-000000000000',
+  };
+  private reading: Promise<void> | undefined;
+
+  async onApplicationBootstrap(): Promise<void> {
+    await this.catchUp(await dbGetChangeNumber());
+  }
+
+  /** `wanted` is the change counter, as the caller has just read it. */
+  async catchUp(wanted: number): Promise<void> {
+    while (this.changeNumber < wanted) {
+      await (this.reading ??= this.readChanges(wanted).finally(
+        () => (this.reading = undefined),
+      ));
+    }
+  }
+
+  private async readChanges(wanted: number): Promise<void> {
+    for (let isDone = false; !isDone;) {
+      const changes = await dbGetAdChanges({
+        after: this.position,
+        limit: CHANGES_AT_A_TIME,
+      });
+      for (const { changeNumber, adId, ad } of changes) {
+        if (ad) this.index.put(ad);
+        else this.index.remove(adId);
+        this.position = { changeNumber, adId };
+      }
+      isDone = changes.length < CHANGES_AT_A_TIME;
+    }
+    this.changeNumber = Math.max(wanted, this.position.changeNumber);
+  }
+}

@@ -1,0 +1,103 @@
+import {
+  idParamsSchema,
+  MAX_SAVED_SEARCHES,
+  type NewSavedSearch,
+  newSavedSearchSchema,
+  type SavedSearch,
+  type SavedSearchEdit,
+  savedSearchEditSchema,
+  type SavedSearches,
+  savedSearchesSchema,
+  savedSearchSchema,
+} from '@flatshare/contract';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Param,
+  Patch,
+  Post,
+} from '@nestjs/common';
+import { ApiError, notFound } from '../api-error.ts';
+import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
+import { Clock } from '../clock.ts';
+import {
+  dbDeleteSavedSearch,
+  dbGetSavedSearches,
+  dbSaveSearch,
+  dbUpdateSavedSearch,
+} from '../db/functions/saved-searches.ts';
+import type { SavedSearchRow } from '../db/schema/search.ts';
+import { Replies } from '../http/replies.ts';
+import { SearchService } from './search.service.ts';
+
+@Controller('saved-searches')
+export class SavedSearchesController {
+  constructor(
+    private readonly clock: Clock,
+    private readonly search: SearchService,
+  ) {}
+
+  @Get()
+  @Replies({ schema: savedSearchesSchema })
+  async list(@CurrentViewer() viewer: Viewer): Promise<SavedSearches> {
+    const rows = await dbGetSavedSearches(viewer.id);
+    return { searches: await this.search.withNewCounts({ viewer, rows }) };
+  }
+
+  @Post()
+  @Replies({ status: 201, schema: savedSearchSchema })
+  async save(
+    @CurrentViewer() viewer: Viewer,
+    @Body({ schema: newSavedSearchSchema }) search: NewSavedSearch,
+  ): Promise<SavedSearch> {
+    const row = await dbSaveSearch({
+      userId: viewer.id,
+      search,
+      most: MAX_SAVED_SEARCHES,
+      now: this.clock.now(),
+    });
+    if (row) return this.present({ viewer, row });
+    throw new ApiError({
+      status: 409,
+      code: 'too_many_saved_searches',
+      message: `You can keep ${MAX_SAVED_SEARCHES} saved searches. Delete one first.`,
+    });
+  }
+
+  @Patch(':id')
+  @Replies({ schema: savedSearchSchema })
+  async edit(
+    @CurrentViewer() viewer: Viewer,
+    @Param({ schema: idParamsSchema }) { id }: { id: string },
+    @Body({ schema: savedSearchEditSchema })
+    { notify, looked }: SavedSearchEdit,
+  ): Promise<SavedSearch> {
+    const changes = { notify, lastLookedAt: looked && this.clock.now() };
+    const row = await dbUpdateSavedSearch({ id, userId: viewer.id, changes });
+    if (!row) throw notFound();
+    return this.present({ viewer, row });
+  }
+
+  @Delete(':id')
+  @Replies({ status: 204 })
+  async delete(
+    @CurrentViewer() viewer: Viewer,
+    @Param({ schema: idParamsSchema }) { id }: { id: string },
+  ): Promise<void> {
+    if (!(await dbDeleteSavedSearch({ id, userId: viewer.id })))
+      throw notFound();
+  }
+
+  private async present({
+    viewer,
+    row,
+  }: {
+    viewer: Viewer;
+    row: SavedSearchRow;
+  }): Promise<SavedSearch> {
+    const [search] = await this.search.withNewCounts({ viewer, rows: [row] });
+    return search!;
+  }
+}
