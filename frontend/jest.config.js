@@ -14,6 +14,7 @@ const ESM_PACKAGES = [
 module.exports = {
   testTimeout: 30_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.spec.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',

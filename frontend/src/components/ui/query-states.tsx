@@ -10,7 +10,7 @@ import { SecondaryButton } from './buttons';
 import { Icon, type IconName } from './icon';
 
 /** For a mutation's `onError`. */
-export function showProblem(error: unknown): void {
+export function showProblem(error: Error): void {
   showToast({ message: toApiProblem(error).message });
 }
 
