@@ -59,7 +59,7 @@ const ROOM: NewAd = {
 };
 
 export function newEmail(): string {
-  return `user-${randomUUID().slice(0, 8)}x@example.com`;
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 function createCall({ url, token }: { url: string; token?: string }): Call {

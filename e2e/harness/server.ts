@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { globSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findFreePort } from '../../scripts/lib/free-port.js';
@@ -32,6 +32,7 @@ export async function startServer({
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const scratch = mkdtempSync(path.join(tmpdir(), 'flatshare-e2e-'));
+  const outbox = path.join(scratch, 'outbox');
   const child = fork(fromRoot('backend/dist/main.js'), {
     cwd: scratch,
     execArgv: ['--import', new URL('database-link.js', import.meta.url).href],
@@ -42,6 +43,7 @@ export async function startServer({
       PORT: String(port),
       DATA_DIR: 'memory',
       SAMPLE_ADS: String(sampleAds),
+      OUTBOX_DIR: outbox,
       TMPDIR: scratch,
     },
     silent: true,
@@ -71,8 +73,7 @@ export async function startServer({
   }
 
   function findCode(email: string): string | undefined {
-    const [outbox] = globSync(path.join(scratch, '*', 'outbox'));
-    return outbox && readMailedCode({ outbox, email });
+    return readMailedCode({ outbox, email });
   }
 
   const isHealthy = await waitUntilHealthy({

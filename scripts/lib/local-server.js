@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -24,10 +24,10 @@ export async function waitUntilHealthy({ url, hasExited }) {
  * @returns {string | undefined}
  */
 export function readMailedCode({ outbox, email }) {
+  if (!existsSync(outbox)) return undefined;
   return readdirSync(outbox)
-    .map((name) => path.join(outbox, name))
-    .sort((one, other) => statSync(other).mtimeMs - statSync(one).mtimeMs)
-    .map((file) => readFileSync(file, 'utf8'))
-    .find((mail) => mail.split(/[\s<>]/).includes(email.trim().toLowerCase()))
-    ?.match(/(?<![\w.-])\d{6}(?![\w@-])/)?.[0];
+    .sort()
+    .map((name) => readFileSync(path.join(outbox, name), 'utf8'))
+    .findLast((mail) => mail.startsWith(`To: ${email.trim().toLowerCase()}\n`))
+    ?.match(/code is (\d{6})/)?.[1];
 }

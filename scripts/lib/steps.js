@@ -64,9 +64,9 @@ const BACKEND = {
 const PLACES = {
   name: 'places',
   label: 'Building the postcode and place tables',
-  command: 'pnpm -C backend run --if-present build:places',
+  command: 'pnpm -C backend build:places',
   inputs: ['backend/package.json', 'backend/src/places'],
-  output: 'backend/dist',
+  output: 'backend/place-tables/stamp',
 };
 
 /** @type {Step} */
