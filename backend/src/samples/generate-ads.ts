@@ -52,7 +52,7 @@ function choosePictures({
   const inside: Subject[] = home.amenities.includes('living_room')
     ? ['living_room', 'kitchen', 'bathroom']
     : ['kitchen', 'bathroom'];
-  const cover =
+  const cover: Subject =
     home.type === 'room'
       ? 'bedroom'
       : random.weighted([
