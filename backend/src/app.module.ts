@@ -8,6 +8,7 @@ import { PlacesModule } from './places/places.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { PurchasesModule } from './purchases/purchases.module.ts';
 import { RealtimeModule } from './realtime/realtime.module.ts';
+import { SamplesModule } from './samples/samples.module.ts';
 import { SearchModule } from './search/search.module.ts';
 import { SupportModule } from './support/support.module.ts';
 
@@ -20,6 +21,7 @@ import { SupportModule } from './support/support.module.ts';
     PlacesModule,
     PhotosModule,
     AdsModule,
+    SamplesModule,
     SearchModule,
     ConversationsModule,
     PurchasesModule,
