@@ -6,12 +6,18 @@ import { AdPhotosController } from './ad-photos.controller.ts';
 import { AdPhotosService } from './ad-photos.service.ts';
 import { AdStatusService } from './ad-status.service.ts';
 import { AdsController } from './ads.controller.ts';
+import { MarksController } from './marks.controller.ts';
 import { OwnAdsController } from './own-ads.controller.ts';
 import { StaleAdsScheduler } from './stale-ads.scheduler.ts';
 
 @Module({
   imports: [PhotosModule, PlacesModule],
-  controllers: [AdsController, OwnAdsController, AdPhotosController],
+  controllers: [
+    AdsController,
+    OwnAdsController,
+    AdPhotosController,
+    MarksController,
+  ],
   providers: [
     AdEditingService,
     AdStatusService,

@@ -7,7 +7,12 @@ import {
 } from '@flatshare/contract';
 import { toAnswerColumns } from '../ads/ad-mapping.ts';
 import { getDb } from '../db/index.ts';
-import { adPhotoTable, adTable, type NewAdRow } from '../db/schema/ads.ts';
+import {
+  adMarkTable,
+  adPhotoTable,
+  adTable,
+  type NewAdRow,
+} from '../db/schema/ads.ts';
 import { buildJpeg } from './image-builders.ts';
 import type { TestReply, TestClient } from './test-client.ts';
 import { TEST_START_TIME } from './test-clock.ts';
@@ -117,4 +122,26 @@ export async function insertLiveAds({
       );
   }
   return rows.map(({ id }) => id);
+}
+
+/** The quick way to a long Saved list. Gives the ads' ids. */
+export async function insertMarksOfDeletedAds({
+  userId,
+  count,
+}: {
+  userId: string;
+  count: number;
+}): Promise<string[]> {
+  const ids = Array.from({ length: count }, () => randomUUID());
+  await getDb()
+    .insert(adMarkTable)
+    .values(
+      ids.map((adId) => ({
+        userId,
+        adId,
+        mark: 'saved' as const,
+        createdAt: TEST_START_TIME,
+      })),
+    );
+  return ids;
 }
