@@ -149,7 +149,7 @@ export const adTable = pgTable(
     updatedAt: createdAtColumn(),
   },
   (table) => [
-    index().on(table.ownerId),
+    index().on(table.ownerId, table.postcode),
     index('ad_keywords_index')
       .using('gin', keywordDocument(table))
       .where(sql`${table.status} = 'live'`),
