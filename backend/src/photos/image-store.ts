@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Injectable, Logger } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { ApiError } from '../api-error.ts';
 import { dbFindImageKeysInUse } from '../db/functions/images.ts';
 import { Env } from '../env.ts';
+import { logger } from '../logger.ts';
 import {
   imageFileName,
   type StoredImage,
@@ -41,8 +42,6 @@ function errorCodeOf(error: unknown): string | undefined {
 
 @Injectable()
 export class ImageStore {
-  private readonly logger = new Logger(ImageStore.name);
-
   constructor(private readonly env: Env) {}
 
   /** Call before the transaction that stores the key, so that no row names a missing file. */
@@ -64,7 +63,7 @@ export class ImageStore {
     } catch (error) {
       await this.deleteFiles(imageKey);
       if (!DISK_FULL_CODES.includes(errorCodeOf(error))) throw error;
-      this.logger.error(`The disk that holds ${this.env.photoDir} is full.`);
+      logger.error({ error }, 'the disk for photos is full');
       throw new ApiError({
         status: 507,
         code: 'storage_full',
@@ -104,7 +103,7 @@ export class ImageStore {
   private async deleteFiles(key: string): Promise<void> {
     for (const path of this.pathsOf(key)) {
       await rm(path, { force: true }).catch((error: unknown) =>
-        this.logger.error(`Could not delete ${path}: ${errorCodeOf(error)}`),
+        logger.error({ error, path }, 'could not delete an image'),
       );
     }
   }
