@@ -1,1 +1,45 @@
-export const map = {};
+export const map = {
+  region: 'Map. The arrow keys move it, and plus and minus zoom.',
+  credit: '© OpenStreetMap · OS © Crown copyright · GeoNames · Who’s On First',
+  approximateArea: 'Map of the approximate location',
+  pin: {
+    ad: '%{rent} a month',
+    saved: '%{rent} a month, saved',
+    seen: '%{rent} a month, seen',
+    cluster: '%{count} ads from %{rent} a month',
+    lowestRent: '%{rent}+',
+  },
+  myPlace: 'My place: %{label}',
+  myLocation: 'Your location',
+  searchHere: 'Search this area',
+  backToSearch: 'Show the whole search area',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  locate: 'Use my location',
+  location: {
+    denied: 'Location is off. You can still search by name.',
+    unavailable: 'We couldn’t find your location. Try again outdoors.',
+    abroad: 'You seem to be outside the UK, so we kept your search.',
+  },
+  draw: {
+    start: 'Draw an area',
+    hint: 'Draw around where you’d like to live',
+    tooSmall: 'Keep your finger down and draw a loop',
+    surface: 'Drawing area',
+  },
+  status: {
+    loading: 'Loading ads',
+    empty: 'No ads match here',
+    failed: 'Couldn’t load ads. Try again',
+    offline: 'Ads will load when you’re back online',
+  },
+  card: {
+    position: '%{position} of %{total} here',
+    previous: 'Previous ad',
+    next: 'Next ad',
+    close: 'Close the card',
+    failed: 'Couldn’t load this ad.',
+    offline: 'This ad will load when you’re back online.',
+    gone: 'This ad is no longer available.',
+  },
+};
