@@ -42,8 +42,8 @@ describe('rent', () => {
     expect(rentSchema.safeParse({ pence, period }).success).toBe(isAllowed);
   });
 
-  it('converts to the nearest penny, and back to the weekly entry', () => {
-    fc.assert(
+  it('converts to the nearest penny, and back to the weekly entry', async () => {
+    await fc.assert(
       fc.property(anyPence, (pence) => {
         const monthly = toMonthlyPence({ pence, period: 'week' });
         expect(Math.abs(monthly * 12 - pence * 52)).toBeLessThanOrEqual(6);
@@ -63,8 +63,8 @@ describe('the deposit cap', () => {
     expect(getDepositCap({ rent: { pence, period }, nation })).toBe(cap);
   });
 
-  it('is the most whole pence within five weeks of rent', () => {
-    fc.assert(
+  it('is the most whole pence within five weeks of rent', async () => {
+    await fc.assert(
       fc.property(
         anyRent,
         fc.constantFrom('england', 'scotland', 'wales', null),
@@ -79,8 +79,8 @@ describe('the deposit cap', () => {
     );
   });
 
-  it('is lower in Northern Ireland, and never above a month there', () => {
-    fc.assert(
+  it('is lower in Northern Ireland, and never above a month there', async () => {
+    await fc.assert(
       fc.property(anyRent, (rent) => {
         const cap = getDepositCap({ rent, nation: 'northern_ireland' });
         expect(cap).toBeLessThan(getDepositCap({ rent, nation: 'wales' }));
@@ -127,8 +127,8 @@ describe('money as typed', () => {
     });
   });
 
-  it('reads back whatever it writes', () => {
-    fc.assert(
+  it('reads back whatever it writes', async () => {
+    await fc.assert(
       fc.property(anyPence, (pence) => {
         expect(parseTypedMoney(formatPounds(pence))).toEqual({ pence });
         expect(parseTypedMoney(`${formatPounds(pence)} pw`)).toEqual({
@@ -139,12 +139,12 @@ describe('money as typed', () => {
     );
   });
 
-  it('gives either a reason or the very digits that were typed', () => {
+  it('gives either a reason or the very digits that were typed', async () => {
     const nearMoney = fc.string({
       unit: fc.constantFrom(...'01234567890159,,.. £-o', 'pw', 'pcm', '000'),
       maxLength: 8,
     });
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.oneof(nearMoney, fc.string({ unit: 'binary' })),
         (typed) => {

@@ -22,7 +22,6 @@ import {
   dbDeleteOwnAd,
   dbFindOwnAd,
   dbInsertAd,
-  dbLockAdvertiser,
   type OwnAdKey,
 } from '../db/functions/ads.ts';
 import { dbWithdrawStaleNotices } from '../db/functions/stale-ads.ts';
@@ -37,6 +36,7 @@ import {
   assertOpenToChanges,
   assertValidAnswers,
   conflict,
+  lockAdvertiser,
   lockOwnAd,
   recordOwnerAction,
   refuseAnswers,
@@ -170,7 +170,7 @@ export class AdEditingService {
     getContent: () => Promise<DraftContent>;
   }): Promise<AdWithPhotos> {
     return inTransaction(async () => {
-      await dbLockAdvertiser({ ownerId });
+      await lockAdvertiser(ownerId);
       const existing = await dbFindOwnAd({ id, ownerId });
       if (existing) return existing;
 

@@ -1,17 +1,18 @@
 import {
   type Ad,
+  adSchema,
   idParamsSchema,
   type Photo,
   type PhotoOrder,
   photoOrderSchema,
   photoParamsSchema,
+  photoSchema,
   photoUploadQuerySchema,
 } from '@flatshare/contract';
 import {
   Body,
   Controller,
   Delete,
-  HttpCode,
   Param,
   Post,
   Put,
@@ -20,6 +21,7 @@ import {
 } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
+import { Replies } from '../http/replies.ts';
 import { toPhoto } from '../photos/image-urls.ts';
 import { readUploadedPhoto } from '../photos/read-uploaded-photo.ts';
 import { RateLimiter } from '../rate-limiter.ts';
@@ -34,6 +36,7 @@ export class AdPhotosController {
   ) {}
 
   @Post('photos')
+  @Replies({ status: 201, schema: photoSchema })
   async addPhoto(
     @CurrentViewer() viewer: Viewer,
     @Param({ schema: idParamsSchema }) { id }: { id: string },
@@ -49,7 +52,7 @@ export class AdPhotosController {
   }
 
   @Delete('photos/:photoId')
-  @HttpCode(204)
+  @Replies({ status: 204 })
   async deletePhoto(
     @CurrentViewer() viewer: Viewer,
     @Param({ schema: photoParamsSchema })
@@ -59,6 +62,7 @@ export class AdPhotosController {
   }
 
   @Put('photo-order')
+  @Replies({ schema: adSchema })
   async reorderPhotos(
     @CurrentViewer() viewer: Viewer,
     @Param({ schema: idParamsSchema }) { id }: { id: string },

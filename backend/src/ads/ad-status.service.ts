@@ -12,7 +12,6 @@ import { Clock } from '../clock.ts';
 import {
   type AdWithPhotos,
   dbFindOtherBoostedAd,
-  dbLockAdvertiser,
   type OwnAdKey,
 } from '../db/functions/ads.ts';
 import { inTransaction } from '../db/index.ts';
@@ -20,6 +19,7 @@ import { toAdFields } from './ad-mapping.ts';
 import {
   assertFitToPublish,
   conflict,
+  lockAdvertiser,
   lockOwnAd,
   recordOwnerAction,
 } from './own-ad.ts';
@@ -58,6 +58,7 @@ export class AdStatusService {
     ...key
   }: OwnAdKey & { status: AdStatus }): Promise<AdWithPhotos> {
     return inTransaction(async () => {
+      await lockAdvertiser(key.ownerId);
       const ad = await lockOwnAd(key);
       if (ad.status === status && status !== 'removed') return ad;
 
@@ -102,7 +103,7 @@ export class AdStatusService {
     ...key
   }: OwnAdKey & { isPremium: boolean }): Promise<AdWithPhotos> {
     return inTransaction(async () => {
-      await dbLockAdvertiser(key);
+      await lockAdvertiser(key.ownerId);
       const ad = await lockOwnAd(key);
       if (!isPremium) {
         throw new ApiError({

@@ -1,6 +1,8 @@
 import {
   type AdCards,
+  adCardsSchema,
   type AdDetail,
+  adDetailSchema,
   cardsQuerySchema,
   idParamsSchema,
 } from '@flatshare/contract';
@@ -9,6 +11,7 @@ import { notFound } from '../api-error.ts';
 import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
 import { dbGetAdCardRows } from '../db/functions/ad-cards.ts';
 import { dbFindAdDetail, dbRecordAdView } from '../db/functions/ad-details.ts';
+import { Replies } from '../http/replies.ts';
 import { PlacesService } from '../places/places.service.ts';
 import { toPublicProfile } from '../profiles/public-profile.ts';
 import { toAdCard } from './ad-card.ts';
@@ -21,6 +24,7 @@ export class AdsController {
   constructor(private readonly places: PlacesService) {}
 
   @Get('cards')
+  @Replies({ schema: adCardsSchema })
   async getCards(
     @Query({ schema: cardsQuerySchema }) { ids }: { ids: string[] },
   ): Promise<AdCards> {
@@ -28,6 +32,7 @@ export class AdsController {
   }
 
   @Get(':id')
+  @Replies({ schema: adDetailSchema })
   async getAd(
     @CurrentViewer() viewer: Viewer,
     @Param({ schema: idParamsSchema }) { id }: { id: string },

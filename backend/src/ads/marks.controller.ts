@@ -5,22 +5,16 @@ import {
   type MarkChange,
   markChangeSchema,
   type MarkedAdsPage,
+  markedAdsPageSchema,
   type MarkedAdsQuery,
   markedAdsQuerySchema,
   type MarkedIds,
+  markedIdsSchema,
   MAX_MARKS_OF_A_KIND,
   type NoteChange,
   noteChangeSchema,
 } from '@flatshare/contract';
-import {
-  Body,
-  Controller,
-  Get,
-  HttpCode,
-  Param,
-  Put,
-  Query,
-} from '@nestjs/common';
+import { Body, Controller, Get, Param, Put, Query } from '@nestjs/common';
 import { z } from 'zod';
 import { notFound } from '../api-error.ts';
 import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
@@ -36,6 +30,7 @@ import {
   dbSetSavedAdNote,
   type MarkPosition,
 } from '../db/functions/marks.ts';
+import { Replies } from '../http/replies.ts';
 import { toAdCard } from './ad-card.ts';
 import { conflict } from './own-ad.ts';
 
@@ -53,7 +48,7 @@ export class MarksController {
   constructor(private readonly clock: Clock) {}
 
   @Put('ads/:id/mark')
-  @HttpCode(204)
+  @Replies({ status: 204 })
   async setMark(
     @CurrentViewer() { id: userId }: Viewer,
     @Param({ schema: idParamsSchema }) { id: adId }: { id: string },
@@ -73,7 +68,7 @@ export class MarksController {
   }
 
   @Put('ads/:id/note')
-  @HttpCode(204)
+  @Replies({ status: 204 })
   async setNote(
     @CurrentViewer() { id: userId }: Viewer,
     @Param({ schema: idParamsSchema }) { id: adId }: { id: string },
@@ -87,6 +82,7 @@ export class MarksController {
   }
 
   @Get('marks')
+  @Replies({ schema: markedIdsSchema })
   async listMarkedIds(@CurrentViewer() viewer: Viewer): Promise<MarkedIds> {
     const ids: Record<KeptMark, string[]> = { saved: [], hidden: [] };
     for (const { adId, mark } of await dbListMarkedIds({ userId: viewer.id })) {
@@ -96,6 +92,7 @@ export class MarksController {
   }
 
   @Get('marks/ads')
+  @Replies({ schema: markedAdsPageSchema })
   async listMarkedAds(
     @CurrentViewer() viewer: Viewer,
     @Query({ schema: markedAdsQuerySchema }) { mark, cursor }: MarkedAdsQuery,

@@ -6,7 +6,7 @@ import {
   isOpenToChanges,
   type Nation,
 } from '@flatshare/contract';
-import { ApiError, notFound } from '../api-error.ts';
+import { ApiError, notFound, notSignedIn } from '../api-error.ts';
 import {
   type AdChanges,
   type AdWithPhotos,
@@ -14,10 +14,16 @@ import {
   dbUpdateOwnAd,
   type OwnAdKey,
 } from '../db/functions/ads.ts';
+import { dbLockProfile } from '../db/functions/profiles.ts';
 import { dbWithdrawStaleNotices } from '../db/functions/stale-ads.ts';
 
 export function conflict(problem: { code: string; message: string }): ApiError {
   return new ApiError({ status: 409, ...problem });
+}
+
+/** For rules that span a person's ads, and so that none appears after their deletion request. Take it before an ad's lock. */
+export async function lockAdvertiser(ownerId: string): Promise<void> {
+  if (!(await dbLockProfile(ownerId))) throw notSignedIn();
 }
 
 /** Inside a transaction. Another's ad is as absent as one that never existed. */

@@ -4,8 +4,10 @@ import {
   adCopyRequestSchema,
   type AdEdit,
   adEditSchema,
+  adSchema,
   idParamsSchema,
   type MyAds,
+  myAdsSchema,
   type NewAd,
   newAdSchema,
   type StatusChange,
@@ -16,7 +18,6 @@ import {
   Controller,
   Delete,
   Get,
-  HttpCode,
   Param,
   Patch,
   Post,
@@ -24,6 +25,7 @@ import {
 } from '@nestjs/common';
 import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
 import { dbListOwnAds } from '../db/functions/ads.ts';
+import { Replies } from '../http/replies.ts';
 import { RateLimiter } from '../rate-limiter.ts';
 import { AdEditingService } from './ad-editing.service.ts';
 import { toOwnersAd } from './ad-mapping.ts';
@@ -38,6 +40,7 @@ export class OwnAdsController {
   ) {}
 
   @Get('mine')
+  @Replies({ schema: myAdsSchema })
   async listMyAds(@CurrentViewer() viewer: Viewer): Promise<MyAds> {
     const rows = await dbListOwnAds({ ownerId: viewer.id });
     return {
@@ -51,6 +54,7 @@ export class OwnAdsController {
   }
 
   @Post()
+  @Replies({ status: 201, schema: adSchema })
   async createAd(
     @CurrentViewer() viewer: Viewer,
     @Body({ schema: newAdSchema }) newAd: NewAd,
@@ -60,6 +64,7 @@ export class OwnAdsController {
   }
 
   @Patch(':id')
+  @Replies({ schema: adSchema })
   async editAd(
     @CurrentViewer() viewer: Viewer,
     @Param({ schema: idParamsSchema }) { id }: { id: string },
@@ -71,7 +76,7 @@ export class OwnAdsController {
   }
 
   @Delete(':id')
-  @HttpCode(204)
+  @Replies({ status: 204 })
   async deleteAd(
     @CurrentViewer() viewer: Viewer,
     @Param({ schema: idParamsSchema }) { id }: { id: string },
@@ -80,6 +85,7 @@ export class OwnAdsController {
   }
 
   @Post(':id/copies')
+  @Replies({ status: 201, schema: adSchema })
   async copyAd(
     @CurrentViewer() viewer: Viewer,
     @Param({ schema: idParamsSchema }) { id }: { id: string },
@@ -92,6 +98,7 @@ export class OwnAdsController {
   }
 
   @Put(':id/status')
+  @Replies({ schema: adSchema })
   async moveAd(
     @CurrentViewer() viewer: Viewer,
     @Param({ schema: idParamsSchema }) { id }: { id: string },
@@ -103,7 +110,7 @@ export class OwnAdsController {
   }
 
   @Post(':id/confirmation')
-  @HttpCode(200)
+  @Replies({ schema: adSchema })
   async confirmAd(
     @CurrentViewer() viewer: Viewer,
     @Param({ schema: idParamsSchema }) { id }: { id: string },
@@ -114,7 +121,7 @@ export class OwnAdsController {
   }
 
   @Post(':id/boost')
-  @HttpCode(200)
+  @Replies({ schema: adSchema })
   async boostAd(
     @CurrentViewer() { id: ownerId, isPremium }: Viewer,
     @Param({ schema: idParamsSchema }) { id }: { id: string },

@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
-import { ApiError } from '../api-error.ts';
 import { dbFindImageKeysInUse } from '../db/functions/images.ts';
 import { Env } from '../env.ts';
 import { logger } from '../logger.ts';
@@ -16,7 +15,6 @@ import { writeDurably } from './write-durably.ts';
 
 const PRIVATE_PREFIX = 'private-';
 const PUBLIC_FILE_NAME = /^[0-9a-f]{32}(-small)?\.jpg$/;
-const DISK_FULL_CODES: unknown[] = ['ENOSPC', 'EDQUOT'];
 
 function toFilePath(photoDir: string, fileName: string): string {
   const folder = fileName.startsWith(PRIVATE_PREFIX)
@@ -34,10 +32,6 @@ export function imagePath({
   key: string;
 }): string {
   return toFilePath(photoDir, imageFileName(key));
-}
-
-function errorCodeOf(error: unknown): string | undefined {
-  return (error as NodeJS.ErrnoException).code;
 }
 
 @Injectable()
@@ -62,13 +56,7 @@ export class ImageStore {
       }
     } catch (error) {
       await this.deleteFiles(imageKey);
-      if (!DISK_FULL_CODES.includes(errorCodeOf(error))) throw error;
-      logger.error({ error }, 'the disk for photos is full');
-      throw new ApiError({
-        status: 507,
-        code: 'storage_full',
-        message: 'We have no room to store photos just now. Try again later.',
-      });
+      throw error;
     }
     return { imageKey, blurhash };
   }
@@ -87,7 +75,7 @@ export class ImageStore {
     try {
       return await readFile(toFilePath(this.env.photoDir, fileName));
     } catch (error) {
-      if (errorCodeOf(error) === 'ENOENT') return undefined;
+      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
       throw error;
     }
   }

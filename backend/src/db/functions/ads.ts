@@ -9,7 +9,6 @@ import {
   sql,
 } from 'drizzle-orm';
 import { getDb } from '../index.ts';
-import { profileTable } from '../schema/accounts.ts';
 import { type AdRow, adTable, type NewAdRow } from '../schema/ads.ts';
 import { adChangeTable } from '../schema/search.ts';
 import { PHOTO_SUMMARY, type PhotoSummary } from './ad-cards.ts';
@@ -51,19 +50,6 @@ export async function dbLockOwnAd(
     .for('no key update');
   // A statement that waited for a lock still sees the photos from before its wait, so read again.
   return locked && dbFindOwnAd(key);
-}
-
-/** Serialises the rules that span one person's ads. Take it before any ad's lock. */
-export async function dbLockAdvertiser({
-  ownerId,
-}: {
-  ownerId: string;
-}): Promise<void> {
-  await getDb()
-    .select({ id: profileTable.id })
-    .from(profileTable)
-    .where(eq(profileTable.id, ownerId))
-    .for('no key update');
 }
 
 export async function dbCountOwnAds({
