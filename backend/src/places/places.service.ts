@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import type {
   NearbyStation,
   Place,
@@ -8,20 +9,29 @@ import { Injectable } from '@nestjs/common';
 import { Env } from '../env.ts';
 import { type AdLocation, toAdLocation } from './ad-location.ts';
 import { StationFinder } from './station-finder.ts';
-import { loadPostcodeTable } from './tables/postcode-table.ts';
-import type { PlaceRecord } from './tables/records.ts';
-import { loadPlaces } from './tables/table-files.ts';
+import { PlaceSuggester } from './suggestions/place-suggester.ts';
+import {
+  loadPostcodeTable,
+  type PostcodeTable,
+} from './tables/postcode-table.ts';
+import { importedPostcodesFile, loadPlaces } from './tables/table-files.ts';
+
+type Loaded = {
+  /** Undefined for the bundled table. */
+  importedAt: number | undefined;
+  table: PostcodeTable;
+  suggester?: PlaceSuggester;
+};
 
 @Injectable()
 export class PlacesService {
-  private readonly postcodes = loadPostcodeTable();
   private readonly stations = new StationFinder();
-  private places?: PlaceRecord[];
+  private loaded?: Loaded;
 
   constructor(private readonly env: Env) {}
 
   findPostcode(typed: string): PostcodeLocation | undefined {
-    return this.postcodes.find(typed);
+    return this.load().table.find(typed);
   }
 
   findNearestStations(query: { point: Point; limit: number }): NearbyStation[] {
@@ -46,18 +56,24 @@ export class PlacesService {
   }
 
   suggestPlaces(typed: string): Place[] {
-    this.places ??= loadPlaces().sort((a, b) => b.prominence - a.prominence);
-    return this.places
-      .filter(({ label }) =>
-        label.toLowerCase().startsWith(typed.toLowerCase()),
-      )
-      .slice(0, 8)
-      .map(({ label, kind, lat, lng, bbox }) => ({
-        label,
-        kind,
-        lat,
-        lng,
-        bbox,
-      }));
+    const loaded = this.load();
+    loaded.suggester ??= new PlaceSuggester({
+      table: loaded.table,
+      places: loadPlaces(),
+    });
+    return loaded.suggester.suggest(typed);
+  }
+
+  /** Looks at the file on each use, which takes microseconds, so that an import needs no restart. */
+  private load(): Loaded {
+    const file = importedPostcodesFile(this.env.dataDir);
+    const importedAt = statSync(file, { throwIfNoEntry: false })?.mtimeMs;
+    if (!this.loaded || this.loaded.importedAt !== importedAt) {
+      const table = loadPostcodeTable(
+        importedAt === undefined ? undefined : file,
+      );
+      this.loaded = { importedAt, table };
+    }
+    return this.loaded;
   }
 }

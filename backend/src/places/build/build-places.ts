@@ -9,7 +9,7 @@ const STAMP_FILE = join(BUNDLED_TABLES_DIR, 'stamp');
 function hashInputs(): string {
   const hash = createHash('sha256');
   const files = globSync(
-    ['{build,facts,tables}/*.ts', '../../package.json'].map((pattern) =>
+    ['{build,facts,tables}/*', '../../package.json'].map((pattern) =>
       join(import.meta.dirname, '..', pattern),
     ),
   );

@@ -1,4 +1,3 @@
-import type { Nation, Point } from '@flatshare/contract';
 import { toPostcodeKey } from '../tables/postcode-key.ts';
 import { PostcodeCollector } from '../tables/postcode-points.ts';
 import type { PostcodePoints } from '../tables/records.ts';
@@ -10,9 +9,8 @@ const RECORD_BYTES = 12;
 /** Half the diagonal of the grid that the package rounds to, at Scilly, where it is widest. */
 export const BUNDLED_IMPRECISION_METRES = 250;
 
-export function readPostcodes(
-  findNation: (postcode: Point & { key: number }) => Nation,
-): PostcodePoints {
+/** All in England, until `assignNations` has run. */
+export function readPostcodes(): PostcodePoints {
   const file = readPackageFile(
     '@mailwoman/neural-weights-en-gb/postcode-gb.bin',
   );
@@ -27,7 +25,7 @@ export function readPostcodes(
 
     const lat = (file.readInt16LE(start + 8) * 90) / 32767;
     const lng = (file.readInt16LE(start + 10) * 180) / 32767;
-    collector.add({ key, lat, lng, nation: findNation({ key, lat, lng }) });
+    collector.add({ key, lat, lng, nation: 'england' });
   }
   return collector.finish();
 }

@@ -1,5 +1,12 @@
-import type { Nation, Point } from '@flatshare/contract';
+import {
+  isInBbox,
+  milesBetween,
+  type Nation,
+  type Point,
+  UK_BBOX,
+} from '@flatshare/contract';
 import { roundDegrees } from '../tables/bounds.ts';
+import { PointIndex } from '../tables/point-index.ts';
 import { readPackageFile } from './package-files.ts';
 
 const PLACE_TYPES = [
@@ -20,6 +27,9 @@ const NATION_BY_ID = new Map<number, Nation>([
   [404227473, 'northern_ireland'],
   [404227475, 'wales'],
 ]);
+
+const NEAR_COUNCIL_MILES = 8;
+const NEIGHBOURS_ASKED = 10;
 
 const HEADER_BYTES = 32;
 const STATE_BYTES = 16;
@@ -53,7 +63,7 @@ export function readWhosOnFirst(): WofPlace[] {
         stringsStart + file.readUInt32LE(offset + 4),
       )
       .replace(/\s+/g, ' ')
-      .replace(/\bSt\. /g, 'St ');
+      .replace(/\b(Saint|St\.) /g, 'St ');
   }
 
   const byId = new Map<number, { place: WofPlace; parentIds: number[] }>();
@@ -74,11 +84,33 @@ export function readWhosOnFirst(): WofPlace[] {
     byId.set(file.readUInt32LE(start), { place, parentIds });
   }
 
-  return [...byId.values()].map(({ place, parentIds }) => {
+  const places = [...byId.values()].map(({ place, parentIds }) => {
     for (const id of parentIds) {
       const parent = byId.get(id)?.place;
       if (parent) place.parents[parent.type] ??= parent;
     }
     return place;
+  });
+  return dropStrays(places);
+}
+
+/** Some places carry the point of a far-off namesake, which shows in having no neighbour of their own council. */
+function dropStrays(places: WofPlace[]): WofPlace[] {
+  function councilOf({ parents }: WofPlace): WofPlace | undefined {
+    return parents.council ?? parents.borough;
+  }
+  const index = new PointIndex(places);
+  return places.filter((place) => {
+    const council = councilOf(place);
+    if (!isInBbox(place, UK_BBOX)) return false;
+    if (!council || milesBetween(place, council) < NEAR_COUNCIL_MILES)
+      return true;
+    const neighbours = index.findNearest({
+      point: place,
+      limit: NEIGHBOURS_ASKED,
+    });
+    return neighbours.some(
+      (near) => councilOf(near) === council && near.name !== place.name,
+    );
   });
 }

@@ -28,13 +28,14 @@ export function findCommonest(values: Iterable<number>): number {
   )[0];
 }
 
-function splitIntoDistricts(keys: Uint32Array): RowRange[] {
+/** The rows of each district or sector, given how many keys one spans. */
+export function splitRows(keys: Uint32Array, span: number): RowRange[] {
   const ranges: RowRange[] = [];
-  let nextDistrictKey = 0;
+  let nextKey = 0;
   keys.forEach((key, row) => {
-    if (key >= nextDistrictKey) {
+    if (key >= nextKey) {
       ranges.push({ start: row, end: row });
-      nextDistrictKey = key - (key % KEYS_PER_DISTRICT) + KEYS_PER_DISTRICT;
+      nextKey = key - (key % span) + span;
     }
     ranges.at(-1)!.end++;
   });
@@ -52,7 +53,7 @@ export function assemblePostcodes({
   const namingPlaces = places.filter(({ pull }) => pull > 0);
   const areaNames = namingPlaces.map(({ label }) => label);
   const areas = namePostcodes({ points, places: namingPlaces });
-  const districts = splitIntoDistricts(points.keys).map(
+  const districts = splitRows(points.keys, KEYS_PER_DISTRICT).map(
     ({ start, end }): DistrictRecord => ({
       district: keyToDistrict(points.keys[start]!),
       areaName: areaNames[findCommonest(areas.subarray(start, end))]!,

@@ -69,3 +69,8 @@ export function measureRows(
     bbox: allowForOffset(bbox),
   };
 }
+
+/** From the centre to the edge of a British town of this size. */
+export function builtUpMiles(population: number): number {
+  return Math.sqrt(population) / 140;
+}

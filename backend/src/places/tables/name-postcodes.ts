@@ -1,4 +1,9 @@
-import type { Point } from '@flatshare/contract';
+import {
+  MILES_PER_DEGREE_OF_LATITUDE,
+  nationSchema,
+  type Point,
+} from '@flatshare/contract';
+import { builtUpMiles } from './bounds.ts';
 import { PointIndex } from './point-index.ts';
 import { KEYS_PER_DISTRICT, KEYS_PER_POSTAL_AREA } from './postcode-key.ts';
 import type { PlaceRecord, PostcodePoints } from './records.ts';
@@ -10,10 +15,16 @@ const CANDIDATES_PER_CELL = 12;
 // area does, so a place across one counts as further away than it is.
 const OTHER_DISTRICT_STRETCH = 1.4;
 const OTHER_POSTAL_AREA_STRETCH = 2;
+const OTHER_NATION_STRETCH = 3;
+
+const SMALLEST_RADIUS_MILES = 0.8;
 
 type Candidate = Point & {
   index: number;
   pull: number;
+  nation: number;
+  /** In degrees of latitude, as all distances here are. */
+  builtUpRadius: number;
   /** The postcode nearest to it, and its squared distance. */
   homeKey: number;
   homeGap: number;
@@ -30,6 +41,15 @@ function stretchBetween(key: number, otherKey: number): number {
     Math.floor(otherKey / KEYS_PER_POSTAL_AREA)
     ? OTHER_DISTRICT_STRETCH
     : OTHER_POSTAL_AREA_STRETCH;
+}
+
+/** A town draws in postcodes as far as it is built up, and no further. */
+function pulledDistance(
+  distance: number,
+  { pull, builtUpRadius }: Candidate,
+): number {
+  if (pull < 1 || distance < builtUpRadius) return distance / pull;
+  return builtUpRadius / pull + distance - builtUpRadius;
 }
 
 type Cell = { candidates: Candidate[]; lngScale: number };
@@ -68,14 +88,18 @@ export function namePostcodes({
   points: PostcodePoints;
   places: PlaceRecord[];
 }): Uint16Array {
-  const { keys, lats, lngs } = points;
+  const { keys, lats, lngs, nations } = points;
   const cells = findCells({
     points,
-    candidates: places.map(({ lat, lng, pull }, index) => ({
+    candidates: places.map(({ lat, lng, pull, nation, population }, index) => ({
       lat,
       lng,
       pull,
       index,
+      nation: nationSchema.options.indexOf(nation),
+      builtUpRadius:
+        Math.max(SMALLEST_RADIUS_MILES, builtUpMiles(population)) /
+        MILES_PER_DEGREE_OF_LATITUDE,
       homeKey: 0,
       homeGap: Infinity,
     })),
@@ -100,9 +124,9 @@ export function namePostcodes({
     let least = Infinity;
     for (const candidate of cells[row]!.candidates) {
       const cost =
-        (Math.sqrt(squaredGap(row, candidate)) *
-          stretchBetween(keys[row]!, candidate.homeKey)) /
-        candidate.pull;
+        pulledDistance(Math.sqrt(squaredGap(row, candidate)), candidate) *
+        stretchBetween(keys[row]!, candidate.homeKey) *
+        (nations[row] === candidate.nation ? 1 : OTHER_NATION_STRETCH);
       if (cost >= least) continue;
       least = cost;
       areas[row] = candidate.index;
