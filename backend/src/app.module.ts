@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AdsModule } from './ads/ads.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
+import { BasemapModule } from './basemap/basemap.module.ts';
 import { ConversationsModule } from './conversations/conversations.module.ts';
 import { NoticesModule } from './notices/notices.module.ts';
 import { PhotosModule } from './photos/photos.module.ts';
@@ -19,6 +20,7 @@ import { SupportModule } from './support/support.module.ts';
     NoticesModule,
     ProfilesModule,
     PlacesModule,
+    BasemapModule,
     PhotosModule,
     AdsModule,
     SamplesModule,
