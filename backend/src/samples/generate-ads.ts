@@ -52,15 +52,16 @@ function choosePictures({
   const inside: Subject[] = home.amenities.includes('living_room')
     ? ['living_room', 'kitchen', 'bathroom']
     : ['kitchen', 'bathroom'];
+  const bedroom = home.roomSize === 'single' ? 'single_bedroom' : 'bedroom';
   const cover: Subject =
     home.type === 'room'
-      ? 'bedroom'
+      ? bedroom
       : random.weighted([
           ['living_room', 4],
           ['kitchen', 1],
           [front, 2],
         ]);
-  const others = (['bedroom', ...inside, front] as const).filter(
+  const others = ([bedroom, ...inside, front] as const).filter(
     (subject) => subject !== cover && random.chance(0.8),
   );
   return [cover, ...others].map((subject) =>

@@ -72,7 +72,8 @@ function inventRent(
   const quality = 0.78 + random.between(0, 0.22) + random.between(0, 0.22);
   const pounds = site.roomRent * size * quality * (home.partWeek ? 0.7 : 1);
   if (random.chance(isStudentLet ? 0.55 : 0.1)) {
-    return { pence: Math.round((pounds * 12) / 52) * 100, period: 'week' };
+    // Multiples of £3 a week come to whole pounds a month.
+    return { pence: Math.round(pounds / 13) * 3_00, period: 'week' };
   }
   const step = pounds > 1000 ? 25 : random.pick([5, 10, 25]);
   return { pence: Math.round(pounds / step) * step * 100, period: 'month' };

@@ -23,7 +23,7 @@ const UNLISTED_DISTRICT_ROWS = 24_000 / 38 / ROW_STRIDE;
 /** People share far more in cities, and more again beside a university. */
 function weightOf({ rows, urbanity, isNearCampus }: District): number {
   const population = rows.length || UNLISTED_DISTRICT_ROWS;
-  return population * (1 + urbanity * 9) * (isNearCampus ? 1.6 : 1);
+  return population * (1 + urbanity * 13) * (isNearCampus ? 1.6 : 1);
 }
 
 function listDistricts(postcodes: PostcodeTable): District[] {

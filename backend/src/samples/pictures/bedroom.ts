@@ -239,26 +239,29 @@ function bedByGlassWall(scene: Scene): string {
   ].join('');
 }
 
-const LAYOUTS = [
-  bedBesideWindow,
-  studyBedroom,
-  bedBetweenWindows,
-  bedByGlassWall,
-];
+const LAYOUTS = [bedBesideWindow, bedBetweenWindows, bedByGlassWall];
 
-export function drawBedroom(scene: Scene): string {
-  const layout = LAYOUTS[scene.layout % LAYOUTS.length]!;
+function drawWalls(scene: Scene, { isLoft }: { isLoft: boolean }): string {
   const covering = scene.random.pick([
     panelling,
     panelling,
     stripes,
     mouldings,
-    layout === bedByGlassWall ? bareBrick : () => '',
+    isLoft ? bareBrick : () => '',
   ]);
+  return emptyRoom(scene, {
+    wallCovering: covering(scene),
+    floor: floorboards(scene),
+  });
+}
+
+export function drawBedroom(scene: Scene): string {
+  const layout = LAYOUTS[scene.layout % LAYOUTS.length]!;
   return (
-    emptyRoom(scene, {
-      wallCovering: covering(scene),
-      floor: floorboards(scene),
-    }) + layout(scene)
+    drawWalls(scene, { isLoft: layout === bedByGlassWall }) + layout(scene)
   );
+}
+
+export function drawSingleBedroom(scene: Scene): string {
+  return drawWalls(scene, { isLoft: false }) + studyBedroom(scene);
 }

@@ -1,6 +1,6 @@
 import { Random } from '../random.ts';
 import { drawBathroom } from './bathroom.ts';
-import { drawBedroom } from './bedroom.ts';
+import { drawBedroom, drawSingleBedroom } from './bedroom.ts';
 import { drawBlockOfFlats, drawHouseFront } from './house-front.ts';
 import { drawKitchen } from './kitchen.ts';
 import { drawLivingRoom } from './living-room.ts';
@@ -8,10 +8,11 @@ import { PALETTES } from './palettes.ts';
 import { toDocument } from './svg.ts';
 
 const SUBJECTS = {
-  bedroom: { count: 32, draw: drawBedroom },
-  living_room: { count: 13, draw: drawLivingRoom },
-  kitchen: { count: 8, draw: drawKitchen },
-  bathroom: { count: 5, draw: drawBathroom },
+  bedroom: { count: 30, draw: drawBedroom },
+  single_bedroom: { count: 7, draw: drawSingleBedroom },
+  living_room: { count: 11, draw: drawLivingRoom },
+  kitchen: { count: 7, draw: drawKitchen },
+  bathroom: { count: 4, draw: drawBathroom },
   house: { count: 6, draw: drawHouseFront },
   flats: { count: 3, draw: drawBlockOfFlats },
 };
