@@ -1,7 +1,7 @@
 import { runScript } from './lib/processes.js';
-import { buildEverything, buildServer, install } from './lib/steps.js';
+import { build, install } from './lib/steps.js';
 
 await runScript(async () => {
   await install();
-  await (process.argv.includes('--no-web') ? buildServer() : buildEverything());
+  await build();
 });

@@ -1,13 +1,8 @@
-import { run, runScript } from './lib/processes.js';
-import { buildEverything, buildServer, install } from './lib/steps.js';
+import { runScript } from './lib/processes.js';
+import { build, install, runServer } from './lib/steps.js';
 
 await runScript(async () => {
   await install();
-  await (process.argv.includes('--no-web') ? buildServer() : buildEverything());
-  const server = await run([
-    'node',
-    '--enable-source-maps',
-    'backend/dist/main.js',
-  ]);
-  return server.code;
+  await build();
+  return runServer();
 });

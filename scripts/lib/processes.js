@@ -7,6 +7,7 @@ import { ROOT } from './paths.js';
  * @property {string} [cwd] The repository's root by default.
  * @property {NodeJS.ProcessEnv} [env] Added to this process's environment.
  * @property {boolean} [isQuiet] Collects the output instead of showing it.
+ * @property {AbortSignal} [signal] Asks the command to stop.
  */
 
 /** A failure whose message says all there is to say, so no stack is shown. */
@@ -14,11 +15,14 @@ export class ScriptError extends Error {}
 
 /** @type {Set<import('node:child_process').ChildProcess>} */
 const children = new Set();
-let isStopping = false;
+const stopping = new AbortController();
+
+/** Aborts once this script has been told to stop. */
+export const STOP_SIGNAL = stopping.signal;
 
 /** @param {NodeJS.Signals} signal */
 export function stopChildren(signal) {
-  isStopping = true;
+  stopping.abort();
   for (const child of children) child.kill(signal);
 }
 
@@ -33,7 +37,7 @@ function toExitCode(signal) {
  * @returns {Promise<{ code: number, output: string }>}
  */
 export function run([command = '', ...args], options = {}) {
-  if (isStopping) return Promise.reject(new ScriptError('Stopped.'));
+  if (STOP_SIGNAL.aborted) return Promise.reject(new ScriptError('Stopped.'));
   return new Promise((resolve, reject) => {
     const child = spawn(command, args, {
       cwd: options.cwd ?? ROOT,
@@ -41,6 +45,7 @@ export function run([command = '', ...args], options = {}) {
       stdio: options.isQuiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
     });
     children.add(child);
+    options.signal?.addEventListener('abort', () => child.kill());
     let output = '';
     for (const stream of [child.stdout, child.stderr]) {
       stream?.setEncoding('utf8').on('data', (text) => (output += text));
@@ -66,7 +71,9 @@ export async function runQuietly(commandLine, options) {
   });
   if (code === 0) return output;
   throw new ScriptError(
-    isStopping ? 'Stopped.' : `${output}\nFailed: ${commandLine.join(' ')}`,
+    STOP_SIGNAL.aborted
+      ? 'Stopped.'
+      : `${output}\nFailed: ${commandLine.join(' ')}`,
   );
 }
 

@@ -8,7 +8,7 @@ import {
 import path from 'node:path';
 import { fingerprint } from './fingerprint.js';
 import { fromRoot, ROOT } from './paths.js';
-import { runQuietly } from './processes.js';
+import { run, runQuietly } from './processes.js';
 import { withProgress } from './progress.js';
 import { setUpToolchain } from './toolchain.js';
 
@@ -73,7 +73,7 @@ const PLACES = {
 const WEB_APP = {
   name: 'web-app',
   label: 'Building the web app',
-  command: 'pnpm -C frontend run --if-present build',
+  command: 'pnpm -C frontend build',
   inputs: ['pnpm-lock.yaml', 'contract', 'frontend'],
   output: 'frontend/dist/index.html',
   settings: Object.entries(process.env)
@@ -107,6 +107,17 @@ export async function buildServer() {
   for (const step of [CONTRACT, BACKEND, PLACES]) await runIfChanged(step);
 }
 
-export async function buildEverything() {
-  await Promise.all([buildServer(), runIfChanged(WEB_APP)]);
+/** The server and, unless the command line has `--no-web`, the web app. */
+export async function build() {
+  const builds = [buildServer()];
+  if (!process.argv.includes('--no-web')) builds.push(runIfChanged(WEB_APP));
+  // Waits for both even if one fails, so that a next attempt never overlaps this one.
+  await Promise.allSettled(builds);
+  await Promise.all(builds);
+}
+
+/** @param {import('./processes.js').RunOptions} [options] */
+export async function runServer(options) {
+  const entry = fromRoot('backend/dist/main.js');
+  return (await run(['node', '--enable-source-maps', entry], options)).code;
 }

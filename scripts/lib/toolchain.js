@@ -6,11 +6,13 @@ import { withProgress } from './progress.js';
 
 const PNPM_VERSION = '12.31.0';
 const NODE_PACKAGE = 'node@24.24.0';
-const NODE_FOLDER = fromRoot('.toolchain', 'node');
 const PNPM_FOLDER = fromRoot('.toolchain', `pnpm-${PNPM_VERSION}`);
 
-/** @param {string} version Such as "22.13.0". */
-export function isSupportedByExpo(version) {
+/**
+ * The versions that Expo supports, which the server runs on too.
+ * @param {string} version Such as "22.13.0".
+ */
+export function isSupportedNode(version) {
   const [major = 0, minor = 0] = version.split('.').map(Number);
   return (
     (major === 22 && minor >= 13) || (major === 24 && minor >= 3) || major >= 26
@@ -51,25 +53,29 @@ async function installWithNpm({ spec, folder }) {
   await runQuietly([...npmCommand(), 'install', '--prefix', folder, spec]);
 }
 
-/** @returns {Promise<string>} The folder that holds a Node which Expo supports. */
-async function provideNode() {
-  if (isSupportedByExpo(process.versions.node)) {
+/**
+ * @param {string} downloads Where to keep a Node, if one has to be fetched.
+ * @returns {Promise<string>} The folder that holds a supported Node.
+ */
+export async function provideNode(downloads) {
+  if (isSupportedNode(process.versions.node)) {
     return path.dirname(process.execPath);
   }
-  const fromConda = path.join(NODE_FOLDER, 'bin');
-  const fromNpm = path.join(NODE_FOLDER, 'node_modules', 'node', 'bin');
+  const folder = path.join(downloads, 'node');
+  const fromConda = path.join(folder, 'bin');
+  const fromNpm = path.join(folder, 'node_modules', 'node', 'bin');
   if (await hasWorking(fromConda, 'node')) return fromConda;
   if (await hasWorking(fromNpm, 'node')) return fromNpm;
 
-  const label = `Fetching Node 24 into .toolchain, as Expo does not run on ${process.version}`;
+  const label = `Fetching Node 24 into ${downloads}, as ${process.version} is not supported`;
   return withProgress(label, async () => {
     if (findOnPath('micromamba')) {
-      rmSync(NODE_FOLDER, { recursive: true, force: true });
+      rmSync(folder, { recursive: true, force: true });
       const create = 'micromamba create -y -c conda-forge nodejs=24 -p';
-      await run([...create.split(' '), NODE_FOLDER], { isQuiet: true });
+      await run([...create.split(' '), folder], { isQuiet: true });
       if (await hasWorking(fromConda, 'node')) return fromConda;
     }
-    await installWithNpm({ spec: NODE_PACKAGE, folder: NODE_FOLDER });
+    await installWithNpm({ spec: NODE_PACKAGE, folder });
     if (await hasWorking(fromNpm, 'node')) return fromNpm;
     throw new ScriptError(
       'Could not fetch Node 24. Install it yourself, then run this again.',
@@ -97,7 +103,7 @@ export async function setUpToolchain() {
     delete process.env[`npm_config_${name}`];
   }
   process.env.EXPO_NO_TELEMETRY = '1';
-  const nodeFolder = await provideNode();
+  const nodeFolder = await provideNode(fromRoot('.toolchain'));
   putFirstOnPath(await providePnpm());
   putFirstOnPath(nodeFolder);
 }

@@ -49,6 +49,7 @@ describe('filling a database with samples', () => {
     const seeker = await app.signIn();
     const { body: page } = await seeker.get<ResultsPage>('/api/ads', {
       bbox: UK_BBOX,
+      partWeek: 'include',
     });
     expect(page.total).toBe(30);
     const { body: ad } = await seeker.get<AdDetail>(

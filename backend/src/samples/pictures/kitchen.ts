@@ -166,10 +166,10 @@ export function drawKitchen(scene: Scene): string {
     standAt([46, 110, 3], smallPlant(scene)),
     units(scene),
     fridge(random.pick([palette.accent, palette.linen])),
-    standAt([192, 170, 30], smallPlant(scene)),
+    hasTable ? '' : standAt([192, 170, 30], smallPlant(scene)),
     hasTable
       ? diningTable(scene, 118) +
-        standAt([118, 186, 170], pendant(palette.fabric))
+        standAt([156, 196, 170], pendant(palette.fabric))
       : standOnFloor(
           { x: -150, z: 170, width: 44 },
           group('scale(.75)', floorPlant(scene)),

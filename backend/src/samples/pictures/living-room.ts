@@ -43,8 +43,8 @@ function coffeeTable(scene: Scene, x: number): string {
     oval([-48, -41, 96, 19], shade(wood, 0.25)),
     oval([-48, -44, 96, 19], wood),
     group('translate(-20 -33)', bookPile(scene)),
-    group('translate(8 -36)', flowers(scene)),
-    group('translate(26 -31) scale(.8)', mug(accent)),
+    group('translate(32 -35)', flowers(scene)),
+    group('translate(8 -31) scale(.8)', mug(accent)),
   );
 }
 

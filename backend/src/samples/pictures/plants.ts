@@ -55,9 +55,9 @@ function broadLeaves(random: Random): string {
 
 function figTree(random: Random): string {
   const leaves = repeat(20, (index) => {
-    const height = 30 + ((index * 37) % 78);
+    const height = 30 + ((index * 7) % 20) * 4;
     const turn =
-      (index % 2 ? 1 : -1) * (random.between(85, 115) - height * 0.75);
+      (index % 2 ? 1 : -1) * (random.between(80, 115) - height * 0.65);
     return group(
       `translate(0 ${-height}) rotate(${turn})`,
       leaf({ length: 29, width: 13, colour: greenAt(index / 20) }),

@@ -1,0 +1,21 @@
+#!/usr/bin/env node
+import { homedir } from 'node:os';
+import path from 'node:path';
+import { fromRoot } from './lib/paths.js';
+import { run, runScript } from './lib/processes.js';
+import { provideNode } from './lib/toolchain.js';
+
+await runScript(async () => {
+  // The package's own folder may be read-only.
+  const cache = process.env.XDG_CACHE_HOME || path.join(homedir(), '.cache');
+  const nodeFolder = await provideNode(path.join(cache, 'flatshare-finding'));
+  const { code } = await run(
+    [
+      path.join(nodeFolder, 'node'),
+      fromRoot('release/backend/dist/cli/main.js'),
+      ...process.argv.slice(2),
+    ],
+    { cwd: process.cwd() },
+  );
+  return code;
+});
