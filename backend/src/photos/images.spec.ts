@@ -1,4 +1,6 @@
 import { existsSync } from 'node:fs';
+import { Readable } from 'node:stream';
+import { setTimeout } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import {
   type ApiErrorBody,
@@ -183,6 +185,27 @@ describe('an upload', () => {
       status: 413,
       reason: /10 MB/,
     });
+  });
+
+  it('is refused, not trimmed, when it passes 10 MB between two chunks', async () => {
+    const chunks = [
+      '--b\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n',
+      Buffer.concat([await buildJpeg()], MAX_PHOTO_BYTES),
+      'more of the photo\r\n--b--\r\n',
+    ];
+    async function* sendSlowly(): AsyncGenerator<Buffer> {
+      for (const chunk of chunks) {
+        yield Buffer.from(chunk);
+        await setTimeout(50);
+      }
+    }
+    const { status } = await user.send({
+      method: 'POST',
+      url: uploadUrl,
+      headers: { 'content-type': 'multipart/form-data; boundary=b' },
+      payload: Readable.from(sendSlowly()),
+    });
+    expect(status).toBe(413);
   });
 
   it.each([
