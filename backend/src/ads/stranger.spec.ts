@@ -102,7 +102,7 @@ function buildUrl({ path }: Route, ad: Target): string {
     ids: [ad.id],
     bbox: UK_BBOX,
     mark: 'saved',
-    q: 'Leeds',
+    q: 'Manchester',
     lat: 53.81,
     lng: -1.56,
     type: 'room',
