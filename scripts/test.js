@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { findBrowser, NO_BROWSER_ADVICE } from './lib/browser.js';
 import { fromRoot } from './lib/paths.js';
-import { run, runScript, ScriptError } from './lib/processes.js';
+import { run, runScript, ScriptError, STOP_SIGNAL } from './lib/processes.js';
 import { formatElapsed } from './lib/progress.js';
 import { build, buildServer, install } from './lib/steps.js';
 import { readJestReport, readPlaywrightReport, tally } from './lib/tally.js';
@@ -88,7 +88,7 @@ const STAGES = [
   {
     name: 'package',
     title: 'Installing from a tarball and from git',
-    command: 'node scripts/check-package.js',
+    command: 'node --test e2e/installed-package.ts',
     obstacle:
       !mustRunAll &&
       !wantedNames.includes('package') &&
@@ -143,10 +143,17 @@ await runScript(async () => {
 
   await install();
   mkdirSync(path.dirname(REPORT_FILE), { recursive: true });
+  /** @type {Result[]} */
   const results = [];
   for (const stage of STAGES) {
     if (wantedNames.length > 0 && !wantedNames.includes(stage.name)) continue;
-    results.push(...(await runStage(stage)));
+    try {
+      results.push(...(await runStage(stage)));
+    } catch (error) {
+      if (STOP_SIGNAL.aborted || !(error instanceof ScriptError)) throw error;
+      console.log(error.message);
+      results.push({ name: `${stage.title}: the build`, outcome: 'failed' });
+    }
   }
 
   const { passed, failed, skipped } = tally(results);

@@ -21,7 +21,7 @@ type Call = <Reply = unknown>(
 
 export type User = { id: string; email: string; token: string; call: Call };
 
-export type Api = {
+type HttpApi = {
   /** A new, onboarded account. */
   signUp(overrides?: Partial<ProfileInput> & { email?: string }): Promise<User>;
   /** A live ad, by default a £650 room at LS6 1AN from a new account. */
@@ -31,6 +31,9 @@ export type Api = {
     photoCount?: number;
   }): Promise<Ad>;
   makePremium(user: User): Promise<void>;
+};
+
+export type Api = HttpApi & {
   /** Moves an ad's history back. The default is just enough to end early access. */
   ageAd(options: { adId: string; hours?: number }): Promise<void>;
 };
@@ -81,10 +84,12 @@ function createCall({ url, token }: { url: string; token?: string }): Call {
   };
 }
 
-export function createApi(server: Server): Api {
+export function createHttpApi(
+  server: Pick<Server, 'url' | 'findCode'>,
+): HttpApi {
   const callSignedOut = createCall(server);
 
-  const api: Api = {
+  const api: HttpApi = {
     async signUp({ email = newEmail(), ...overrides } = {}) {
       await callSignedOut('POST', 'auth/code', { email });
       const { token } = await callSignedOut<TokenReply>('POST', 'auth/token', {
@@ -120,7 +125,13 @@ export function createApi(server: Server): Api {
       };
       await call('POST', 'purchases', { receipt: JSON.stringify(receipt) });
     },
+  };
+  return api;
+}
 
+export function createApi(server: Server): Api {
+  return {
+    ...createHttpApi(server),
     async ageAd({ adId, hours = 73 }) {
       await server.sql(
         `UPDATE ad SET
@@ -133,5 +144,4 @@ export function createApi(server: Server): Api {
       );
     },
   };
-  return api;
 }

@@ -21,11 +21,11 @@ const SOURCES = { 'app/a.ts': 'a', 'app/deep/b.ts': 'b' };
 
 test('an edit, a rename and a deletion each change it', () => {
   const hashes = [
-    SOURCES,
-    { ...SOURCES, 'app/deep/b.ts': 'c' },
-    { 'app/a.ts': 'a', 'app/deep/c.ts': 'b' },
-    { 'app/a.ts': 'a' },
-  ].map(fingerprintOf);
+    fingerprintOf(SOURCES),
+    fingerprintOf({ ...SOURCES, 'app/deep/b.ts': 'c' }),
+    fingerprintOf({ 'app/a.ts': 'a', 'app/deep/c.ts': 'b' }),
+    fingerprintOf({ 'app/a.ts': 'a' }),
+  ];
   assert.equal(new Set(hashes).size, 4);
 });
 
