@@ -1,10 +1,8 @@
-import { run, runScript } from './lib/processes.js';
-import { buildServer, install } from './lib/steps.js';
+import { runScript } from './lib/processes.js';
+import { buildServer, install, runServer } from './lib/steps.js';
 
 await runScript(async () => {
   await install();
   await buildServer();
-  return (
-    await run(['node', 'backend/dist/cli/main.js', ...process.argv.slice(2)])
-  ).code;
+  return runServer({ args: process.argv.slice(2) });
 });

@@ -12,7 +12,7 @@ await runScript(async () => {
   const { code } = await run(
     [
       path.join(nodeFolder, 'node'),
-      fromRoot('release/backend/dist/cli/main.js'),
+      fromRoot('release/backend/dist/main.js'),
       ...process.argv.slice(2),
     ],
     { cwd: process.cwd() },

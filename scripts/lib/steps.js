@@ -63,9 +63,9 @@ const BACKEND = {
 /** @type {Step} */
 const PLACES = {
   name: 'places',
-  label: 'Building the postcode and place tables',
+  label: 'Building the postcode, place and map tables',
   command: 'pnpm -C backend build:places',
-  inputs: ['backend/package.json', 'backend/src/places'],
+  inputs: ['backend/package.json', 'backend/src/places', 'backend/src/basemap'],
   output: 'backend/place-tables/stamp',
 };
 
@@ -116,8 +116,11 @@ export async function build() {
   await Promise.all(builds);
 }
 
-/** @param {import('./processes.js').RunOptions} [options] */
-export async function runServer(options) {
-  const entry = fromRoot('backend/dist/main.js');
-  return (await run(['node', '--enable-source-maps', entry], options)).code;
+/**
+ * Serves, unless `args` name another of the backend's commands.
+ * @param {import('./processes.js').RunOptions & { args?: string[] }} [options]
+ */
+export async function runServer({ args = [], ...options } = {}) {
+  const node = ['node', '--enable-source-maps', 'backend/dist/main.js'];
+  return (await run([...node, ...args], options)).code;
 }
