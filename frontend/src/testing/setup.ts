@@ -13,3 +13,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// Gesture Handler asks Worklets for a UI thread, which Jest does not have.
+jest.mock(
+  'react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings',
+);
