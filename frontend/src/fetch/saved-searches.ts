@@ -42,7 +42,7 @@ function patchListed(id: string, patch: Partial<SavedSearch>): void {
   );
 }
 
-function showFailure(error: unknown): void {
+function showFailure(error: Error): void {
   showToast({ message: toApiProblem(error).message });
 }
 

@@ -135,9 +135,9 @@ export type LiveSummary = {
 };
 
 /** The total follows each hide at once, ahead of the server's next count. */
-export function useSearchSummary(criteria: Criteria): LiveSummary {
+export function useSearchSummary({ criteria, isEnabled = true }: { criteria: Criteria; isEnabled?: boolean }): LiveSummary {
   const hideCount = useMarksStore(selectHideCount);
-  const { data, isPlaceholderData } = useQuery({
+  const { data, isPlaceholderData, isPaused } = useQuery({
     queryKey: [...searchKeys.summary, toQueryParams(criteria)],
     queryFn: async ({ signal }) => ({
       hidesCounted: useMarksStore.getState().confirmedHides,
@@ -148,13 +148,14 @@ export function useSearchSummary(criteria: Criteria): LiveSummary {
       })),
     }),
     placeholderData: keepPreviousData,
+    enabled: isEnabled,
     staleTime: 0,
   });
   return {
-    summary: data && {
+    summary: data && !(isPlaceholderData && isPaused) ? {
       histogram: data.histogram,
       total: Math.max(0, data.total - (hideCount - data.hidesCounted)),
-    },
+    } : undefined,
     isOutdated: isPlaceholderData,
   };
 }

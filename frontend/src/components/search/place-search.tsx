@@ -1,11 +1,11 @@
 import type { Place, PlaceKind } from '@flatshare/contract';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { toApiProblem } from '../../fetch/client';
 import { fetchBestPlace, usePlaceSuggestions } from '../../fetch/places';
 import { t } from '../../locales';
-import { radius, space, useAppTheme } from '../../styles';
+import { FONT_FAMILY, radius, space, useAppTheme } from '../../styles';
 import { showToast } from '../../utils/toast';
 import {
   EmptyState,
@@ -42,7 +42,7 @@ export function PlaceSearch({
 }: {
   label?: string;
   autoFocus?: boolean;
-  inputRef?: Ref<TextInput>;
+  inputRef?: Ref<ComponentRef<typeof TextInput>>;
   onPick: (place: Place) => void;
   /** Gives each suggestion a second button, for choosing several. */
   onAdd?: (place: Place) => void;
@@ -161,7 +161,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 52,
     paddingHorizontal: space.sm,
-    fontFamily: 'Roboto',
+    fontFamily: FONT_FAMILY,
     fontSize: 16,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -1,6 +1,5 @@
 export const filters = {
   title: 'Filters',
-  close: 'Close filters',
   reset: 'Reset',
   show: {
     zero: 'No ads match',
@@ -11,51 +10,43 @@ export const filters = {
   any: 'Any',
   sections: 'Kind of filter',
   section: { place: 'The place', people: 'The people' },
-  sectionWithCount: '%{section} (%{count})',
+  sectionWithCount: '%{name} (%{count})',
   peopleNote: "An ad that doesn't say is still shown.",
 
   suitsMe: {
     title: 'Suits me',
     hint: 'Set from your profile: %{summary}.',
-    ages: 'flatmates around %{ageBand}',
-    students: 'students welcome',
-    professionals: 'with professionals',
-    smokers: 'smokers welcome',
-    noSmoking: 'no smoking',
   },
 
-  type: { title: 'Type' },
+  type: { title: 'Type', room: 'Rooms', whole_property: 'Whole properties' },
   rent: {
     title: 'Rent',
     period: 'Rent period',
-    min: 'Minimum',
-    max: 'Maximum',
+    rentMin: 'Minimum %{period}',
+    rentMax: 'Maximum %{period}',
     minOverMax: 'The maximum cannot be less than the minimum.',
-    converted: '= %{rent}',
     between: '%{min}–%{max} %{period}',
     from: 'From %{min} %{period}',
     upTo: 'Up to %{max} %{period}',
-    histogram: 'Rents here. The commonest is about %{rent}.',
   },
   billsIncluded: { title: 'Bills included' },
   moveIn: {
     title: 'Move in',
-    date: 'Move-in date',
+    date: 'Or an exact date',
     window: 'How flexible',
     anyTimeBefore: 'Free by then',
-    days: '± %{count} days',
+    days: '± %{days} days',
     now: 'Now',
     by: 'Move in by %{date}',
-    around: 'Move in %{date} ± %{count} days',
+    around: 'Move in %{date} ± %{days} days',
   },
-  stay: {
+  stayMonths: {
     title: 'Length of stay',
     months: { one: '1 month', other: '%{count} months' },
-    chip: 'Stay %{months}',
+    chip: { one: 'Stay 1 month', other: 'Stay %{count} months' },
   },
   partWeek: {
-    title: 'Part-week lets',
-    hint: 'Such as Monday to Friday.',
+    title: 'Part-week lets, such as Monday to Friday',
     leaveOut: 'Leave out',
     include: 'Include',
     only: 'Only these',
@@ -65,11 +56,9 @@ export const filters = {
   roomSizes: { title: 'Room size' },
   bedrooms: {
     title: 'Bedrooms',
-    min: 'Fewest bedrooms',
-    max: 'Most bedrooms',
     exactly: { one: '1 bedroom', other: '%{count} bedrooms' },
     between: '%{min}–%{max} bedrooms',
-    from: '%{count}+ bedrooms',
+    from: '%{min}+ bedrooms',
     upTo: { one: '1 bedroom', other: 'Up to %{count} bedrooms' },
   },
   propertyTypes: { title: 'Property type' },
@@ -81,7 +70,6 @@ export const filters = {
   },
   keywords: {
     title: 'Keywords',
-    field: 'Words in the ad',
     hint: 'Such as vegan, quiet or piano.',
     chip: '“%{keywords}”',
   },
@@ -91,16 +79,14 @@ export const filters = {
   },
 
   flatmates: {
-    title: 'Household size',
-    min: 'Fewest flatmates',
-    max: 'Most flatmates',
+    title: 'Number of flatmates',
     exactly: {
       zero: 'No flatmates',
       one: '1 flatmate',
       other: '%{count} flatmates',
     },
     between: '%{min}–%{max} flatmates',
-    from: '%{count}+ flatmates',
+    from: '%{min}+ flatmates',
     upTo: {
       zero: 'No flatmates',
       one: 'Up to 1 flatmate',
@@ -109,11 +95,9 @@ export const filters = {
   },
   flatmateAge: {
     title: 'Their ages',
-    min: 'Youngest',
-    max: 'Oldest',
     exactly: 'Aged %{count}',
     between: 'Aged %{min}–%{max}',
-    from: 'Aged %{count}+',
+    from: 'Aged %{min}+',
     upTo: 'Aged up to %{count}',
   },
   flatmateOccupations: {

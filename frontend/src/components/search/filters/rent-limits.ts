@@ -4,12 +4,14 @@ import {
   parseTypedMoney,
   penceSchema,
   type RentPeriod,
+  type SearchSummary,
   toMonthlyPence,
   toWeeklyPence,
 } from '@flatshare/contract';
 import { t } from '../../../locales';
 
 export type RentLimits = Pick<Criteria, 'rentMin' | 'rentMax'>;
+export type TypedLimits = Partial<Record<keyof RentLimits, string>>;
 
 export function formatLimit({
   pcm,
@@ -24,7 +26,7 @@ export function formatLimit({
 }
 
 /** Monthly pence, from an amount in the chosen period or in the one that it names ("150pw"). */
-export function readLimit({
+function readLimit({
   typed,
   period,
 }: {
@@ -38,6 +40,34 @@ export function readLimit({
     toMonthlyPence({ pence: money.pence, period: money.period ?? period }),
   );
   return error ? { problem: error.issues[0]?.message } : { pcm: data };
+}
+
+/** Lays typed amounts over the limits. One that cannot be used sets no limit, and never a different one. */
+export function readLimits({
+  typed,
+  limits,
+  period,
+}: {
+  typed: TypedLimits;
+  limits: RentLimits;
+  period: RentPeriod;
+}): { limits: RentLimits; problems: TypedLimits } {
+  function read(limit: keyof RentLimits): ReturnType<typeof readLimit> {
+    const text = typed[limit];
+    return text === undefined ? { pcm: limits[limit] } : readLimit({ typed: text, period });
+  }
+  const min = read('rentMin');
+  const max = read('rentMax');
+  const reading = {
+    limits: { rentMin: min.pcm, rentMax: max.pcm },
+    problems: { rentMin: min.problem, rentMax: max.problem },
+  };
+  if ((min.pcm ?? 0) > (max.pcm ?? Infinity)) {
+    const culprit = typed.rentMax === undefined ? 'rentMin' : 'rentMax';
+    reading.limits[culprit] = undefined;
+    reading.problems[culprit] = t('filters.rent.minOverMax');
+  }
+  return reading;
 }
 
 export function describeRentLimits({
@@ -55,4 +85,35 @@ export function describeRentLimits({
     max: max ?? '',
     period: t(`labels.rentPeriod.${period}`),
   });
+}
+
+type Slider = { histogram: SearchSummary['histogram']; limits: RentLimits };
+
+/** Where the two handles stand, in bars from the left. */
+export function getLimitStops({
+  histogram: { stepPence, counts },
+  limits: { rentMin = 0, rentMax = Infinity },
+}: Slider): { low: number; high: number } {
+  return {
+    low: Math.min(counts.length, rentMin / stepPence),
+    high: Math.min(counts.length, rentMax / stepPence),
+  };
+}
+
+/** A handle snaps to a bar's edge and stops short of the other. At the far end it sets no limit. */
+export function moveLimit({
+  limit,
+  stop,
+  ...slider
+}: Slider & { limit: keyof RentLimits; stop: number }): RentLimits {
+  const { stepPence, counts } = slider.histogram;
+  const { low, high } = getLimitStops(slider);
+  if (limit === 'rentMin') {
+    const edge = Math.min(Math.round(stop), Math.ceil(high) - 1);
+    const rentMin = edge > 0 ? edge * stepPence : undefined;
+    return { ...slider.limits, rentMin };
+  }
+  const edge = Math.max(Math.round(stop), Math.floor(low) + 1);
+  const rentMax = edge < counts.length ? edge * stepPence : undefined;
+  return { ...slider.limits, rentMax };
 }

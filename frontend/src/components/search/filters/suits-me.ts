@@ -4,11 +4,7 @@ import {
   type Profile,
   type Welcome,
 } from '@flatshare/contract';
-
-/** Someone of 24 would live with people of 26. */
-const AGE_SLACK_YEARS = 3;
-const YOUNGEST = AGE_BAND_YEARS['18-24'].min;
-const OLDEST = AGE_BAND_YEARS['55+'].max;
+import { unset } from './filter';
 
 export type Seeker = Pick<Profile, 'ageBand' | 'occupation' | 'smoker'>;
 
@@ -16,9 +12,8 @@ function getOwnCriteria({ ageBand, occupation, smoker }: Seeker): Criteria {
   const criteria: Criteria = {};
   if (ageBand) {
     const { min, max } = AGE_BAND_YEARS[ageBand];
-    criteria.flatmateAgeMin =
-      min > YOUNGEST ? min - AGE_SLACK_YEARS : undefined;
-    criteria.flatmateAgeMax = max < OLDEST ? max + AGE_SLACK_YEARS : undefined;
+    criteria.flatmateAgeMin = min;
+    criteria.flatmateAgeMax = ageBand === '55+' ? undefined : max;
   }
   if (occupation === 'professional') {
     criteria.flatmateOccupations = ['professional'];
@@ -67,7 +62,7 @@ export function getSuitsMePatch({
   );
   if (isOn) return { ...own, welcomes: [...otherWelcomes, ...ownWelcomes] };
   return {
-    ...Object.fromEntries(Object.keys(own).map((key) => [key, undefined])),
+    ...unset(Object.keys(own) as (keyof Criteria)[]),
     welcomes: otherWelcomes,
   };
 }

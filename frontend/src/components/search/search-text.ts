@@ -27,3 +27,8 @@ export function describeWhere({ areas = [], polygon, bbox }: Criteria): string {
     )
     .join(', ');
 }
+
+/** Picks the plural, and writes the number with its thousands apart. */
+export function toTotalOptions(count: number): { count: number; total: string } {
+  return { count, total: count.toLocaleString('en-GB') };
+}
