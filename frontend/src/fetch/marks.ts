@@ -30,6 +30,7 @@ import {
 } from '../stores/marks';
 import { showToast } from '../utils/toast';
 import { api, toApiProblem } from './client';
+import { queryClient } from './query-client';
 import { refreshAfterHiding } from './search';
 
 export const markKeys = {
@@ -113,6 +114,10 @@ function useMarkedPages(mark: KeptMark): UseInfiniteQueryResult<MarkedAd[]> {
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: joinPages,
   });
+}
+
+export function refreshMarks(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: markKeys.all });
 }
 
 /** Call once while signed in: it fetches the hearts, and keeps the saved ads for offline. */

@@ -12,12 +12,13 @@ import {
 } from '@tanstack/react-query';
 import { useSearchStore } from '../stores/search';
 import { api, toApiProblem } from './client';
-import { queryClient } from './query-client';
+import { KEEP_OFFLINE, queryClient } from './query-client';
 import { showToast } from '../utils/toast';
 
 export const savedSearchKeys = { all: ['saved-searches'] } as const;
 
 const savedSearchesQuery = {
+  ...KEEP_OFFLINE,
   queryKey: savedSearchKeys.all,
   queryFn: async (): Promise<SavedSearch[]> =>
     (await api.get<SavedSearches>('saved-searches')).data.searches,

@@ -135,7 +135,13 @@ export type LiveSummary = {
 };
 
 /** The total follows each hide at once, ahead of the server's next count. */
-export function useSearchSummary({ criteria, isEnabled = true }: { criteria: Criteria; isEnabled?: boolean }): LiveSummary {
+export function useSearchSummary({
+  criteria,
+  isEnabled = true,
+}: {
+  criteria: Criteria;
+  isEnabled?: boolean;
+}): LiveSummary {
   const hideCount = useMarksStore(selectHideCount);
   const { data, isPlaceholderData, isPaused } = useQuery({
     queryKey: [...searchKeys.summary, toQueryParams(criteria)],
@@ -152,10 +158,13 @@ export function useSearchSummary({ criteria, isEnabled = true }: { criteria: Cri
     staleTime: 0,
   });
   return {
-    summary: data && !(isPlaceholderData && isPaused) ? {
-      histogram: data.histogram,
-      total: Math.max(0, data.total - (hideCount - data.hidesCounted)),
-    } : undefined,
+    summary:
+      data && !(isPlaceholderData && isPaused)
+        ? {
+            histogram: data.histogram,
+            total: Math.max(0, data.total - (hideCount - data.hidesCounted)),
+          }
+        : undefined,
     isOutdated: isPlaceholderData,
   };
 }

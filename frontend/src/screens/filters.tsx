@@ -69,7 +69,10 @@ export function FiltersScreen({
               label: describeSection(value),
             }))}
             value={section}
-            onChange={(value) => { setSection(value); scrollRef.current?.scrollTo({ y: 0, animated: false }); }}
+            onChange={(value) => {
+              setSection(value);
+              scrollRef.current?.scrollTo({ y: 0, animated: false });
+            }}
             style={styles.sections}
           />
         </>

@@ -1,5 +1,111 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
+import { ActionTiles } from '../components/home/action-tiles';
+import { CityShortcuts } from '../components/home/city-shortcuts';
+import {
+  RecentAds,
+  RecentSearches,
+  SavedSearches,
+} from '../components/home/history-sections';
+import { SearchBar } from '../components/home/search-bar';
+import { isSameCriteria } from '../components/search/search-link';
+import { Callout, Screen, SectionHeading, TextButton } from '../components/ui';
+import { useProfile } from '../fetch/profile';
+import { useSavedSearches } from '../fetch/saved-searches';
+import { useRecentAds } from '../fetch/search';
+import { t } from '../locales';
+import type { TabProps } from '../route-params';
+import { useMarksStore } from '../stores/marks';
+import { useRecentsStore } from '../stores/recents';
+import { type NewSearch, useSearchStore } from '../stores/search';
+import { space, useAppTheme } from '../styles';
 
-export function HomeScreen(): ReactNode {
-  return null;
+export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const { displayName = '', role = 'both' } = useProfile().data ?? {};
+  const { data: savedSearches = [], isError, refetch } = useSavedSearches();
+  const recentSearches = useRecentsStore((state) => state.searches).filter(
+    ({ criteria }) =>
+      !savedSearches.some((saved) => isSameCriteria(saved.criteria, criteria)),
+  );
+  const viewedAds = useRecentAds();
+  const recentAds = useMarksStore(
+    useShallow(({ marks }) =>
+      viewedAds.filter(({ id }) => marks[id] !== 'hidden'),
+    ),
+  );
+  const isEmpty =
+    savedSearches.length + recentSearches.length + recentAds.length === 0;
+
+  useFocusEffect(
+    useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
+  );
+
+  function openSearch(search: NewSearch): void {
+    useSearchStore.getState().startSearch(search);
+    navigation.navigate('Search');
+  }
+
+  return (
+    <Screen header={<View style={{ height: insets.top }} />} isScrolling>
+      <View style={styles.greeting}>
+        <Text
+          variant="bodyLarge"
+          numberOfLines={1}
+          style={{ color: colors.onSurfaceVariant }}
+        >
+          {t('home.greeting', { name: displayName })}
+        </Text>
+        <Text role="heading" variant="headlineMedium" style={styles.headline}>
+          {t(`home.headline.${role}`)}
+        </Text>
+      </View>
+      <SearchBar onPress={() => navigation.navigate('PlacePicker')} />
+
+      <View style={styles.sections}>
+        {role === 'advertiser' && <ActionTiles role={role} />}
+        {isError && (
+          <Callout
+            tone="error"
+            message={t('home.savedSearchesFailed')}
+            action={{ label: t('common.retry'), onPress: () => void refetch() }}
+          />
+        )}
+        <SavedSearches
+          searches={savedSearches}
+          onOpened={() => navigation.navigate('Search')}
+        />
+        <RecentSearches searches={recentSearches} onOpen={openSearch} />
+        <RecentAds
+          ads={recentAds}
+          onOpen={({ id }) => navigation.navigate('Ad', { adId: id })}
+        />
+        <View style={styles.cities}>
+          <SectionHeading title={t(isEmpty ? 'home.empty' : 'home.cities')} />
+          <CityShortcuts onSearch={openSearch} />
+        </View>
+        {role !== 'advertiser' && <ActionTiles role={role} />}
+      </View>
+
+      <TextButton
+        icon="message-question-outline"
+        label={t('home.feedback')}
+        onPress={() => navigation.navigate('Feedback')}
+        style={styles.feedback}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  greeting: { marginTop: space.lg },
+  headline: { fontWeight: '700' },
+  sections: { gap: space.xl, marginTop: space.sm },
+  cities: { gap: space.sm },
+  feedback: { alignSelf: 'center', marginTop: 'auto' },
+});

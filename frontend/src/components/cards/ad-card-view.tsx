@@ -13,7 +13,13 @@ import {
   getFacts,
   listBadges,
 } from './card-content';
-import { CardPhoto, FactLine, PhotoCaption, RentText } from './card-parts';
+import {
+  CardNote,
+  CardPhoto,
+  FactLine,
+  PhotoCaption,
+  RentText,
+} from './card-parts';
 import {
   describeArea,
   describeEarlyContact,
@@ -124,7 +130,7 @@ function Card({
   newSince,
   onPress,
   style,
-  children,
+  note,
 }: {
   ad: AdCard;
   variant: 'full' | 'compact';
@@ -132,8 +138,8 @@ function Card({
   newSince?: string;
   onPress: (ad: AdCard) => void;
   style?: StyleProp<ViewStyle>;
-  /** Ends the card. */
-  children?: ReactNode;
+  /** The viewer's private note. */
+  note?: string;
 }): ReactNode {
   const isSeen = useIsSeen(ad.id);
   const myPlace = useSearchStore((state) => state.myPlace);
@@ -154,6 +160,7 @@ function Card({
     ...Object.values(content.facts).map(({ text }) => text),
     ...content.badges.map(({ label }) => label),
     content.earlyContactEnd && t('card.earlyContact'),
+    note && t('card.note', { note }),
   ];
   const isFull = variant === 'full';
 
@@ -172,7 +179,7 @@ function Card({
       }
     >
       {isFull ? <FullLayout {...content} /> : <CompactLayout {...content} />}
-      {children}
+      {note ? <CardNote note={note} /> : null}
     </PressableCard>
   );
 }

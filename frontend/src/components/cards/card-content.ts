@@ -75,6 +75,8 @@ export function getFacts({
   if (ad.status === 'live') {
     const text = describeAvailability(ad, now);
     facts.date = { icon: 'calendar-blank-outline', text };
+  } else {
+    facts.date = { icon: 'message-off-outline', text: t('card.closed') };
   }
   if (isRough) {
     const text = t('card.districtOnly');

@@ -120,6 +120,18 @@ export function FactLine({
   );
 }
 
+export function CardNote({ note }: { note: string }): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.note, { backgroundColor: colors.warningContainer }]}>
+      <Icon name="note-text-outline" size={18} color={colors.warning} />
+      <Text variant="bodyMedium" numberOfLines={3} style={styles.shrink}>
+        {note}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   photo: { justifyContent: 'space-between', gap: space.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
@@ -140,5 +152,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
   },
+  note: { flexDirection: 'row', gap: space.sm, padding: 10 },
   shrink: { flexShrink: 1 },
 });

@@ -20,6 +20,7 @@ const TYPING_PAUSE_MS = 120;
 const MAX_TYPED_LENGTH = 100;
 
 const KIND_ICONS: Record<PlaceKind, IconName> = {
+  region: 'map-outline',
   city: 'city-variant-outline',
   town: 'home-group',
   neighbourhood: 'home-city-outline',

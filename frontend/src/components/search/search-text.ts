@@ -1,6 +1,7 @@
-import type { Criteria, SearchArea } from '@flatshare/contract';
+import type { Criteria, RentPeriod, SearchArea } from '@flatshare/contract';
 import { t } from '../../locales';
 import { shortenPlaceLabel } from '../cards/card-text';
+import { listChips } from './filters/filter-table';
 
 function describeSearchArea({ label, radiusMiles }: SearchArea): string {
   const place = label || t('search.where.mapArea');
@@ -28,7 +29,24 @@ export function describeWhere({ areas = [], polygon, bbox }: Criteria): string {
     .join(', ');
 }
 
+const MAX_FILTERS_NAMED = 4;
+
+/** "Rooms · Up to £600 pcm" */
+export function describeFilters(search: {
+  criteria: Criteria;
+  rentPeriod: RentPeriod;
+}): string {
+  const labels = listChips(search).map(({ label }) => label);
+  if (labels.length === 0) return t('search.where.anyFilters');
+  const named = labels.slice(0, MAX_FILTERS_NAMED).join(' · ');
+  const count = labels.length - MAX_FILTERS_NAMED;
+  return count > 0 ? t('search.where.moreFilters', { named, count }) : named;
+}
+
 /** Picks the plural, and writes the number with its thousands apart. */
-export function toTotalOptions(count: number): { count: number; total: string } {
+export function toTotalOptions(count: number): {
+  count: number;
+  total: string;
+} {
   return { count, total: count.toLocaleString('en-GB') };
 }

@@ -36,6 +36,8 @@ export const card = {
   station: '%{miles} to %{name}',
   fromMyPlace: '%{miles} straight-line from %{place}',
   roughlyFromMyPlace: 'About %{miles} straight-line from %{place}',
+  closed: 'Closed to new messages',
+  note: 'Your note: %{note}',
   new: 'New',
   seen: 'Seen',
   boosted: 'Boosted',

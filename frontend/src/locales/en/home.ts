@@ -1,5 +1,4 @@
 export const home = {
-  title: 'Home',
   greeting: 'Hello, %{name}',
   headline: {
     seeker: 'Find your next home',
@@ -10,31 +9,23 @@ export const home = {
   searchHint: 'Town, postcode, station or campus',
   empty: 'Start by searching an area.',
   cities: 'Major cities',
-  searchCity: 'Search %{city}',
-  cityFailed: "We couldn't find %{city}. Try the search bar.",
-  browseMap: 'Browse the map',
-  browseMapHint: 'Every ad in the UK',
+  browseMap: 'UK map',
 
   savedSearches: 'Saved searches',
   savedSearchesFailed: "We couldn't load your saved searches.",
   newAds: '%{total} new',
-  notify: 'Notify me about %{place}',
-  notifyLabel: 'Notify me of new ads',
+  notify: 'Notify me',
   delete: 'Delete saved search: %{place}',
   deleteTitle: 'Delete this saved search?',
   deleteMessage: "You'll stop hearing about new ads in %{place}.",
-  deleteConfirm: 'Delete',
 
   recentSearches: 'Recent searches',
-  clear: 'Clear',
-  clearRecent: 'Clear recent searches',
   recentlyViewed: 'Recently viewed',
 
-  post: 'Post an ad',
-  postHint: 'Let a room or a whole property',
-  roomWanted: 'Room wanted',
-  roomWantedHint: 'Tell advertisers what you need',
-  roomsWanted: 'People looking for a room',
-  roomsWantedHint: 'Browse them by area',
+  actions: {
+    AdEditor: { title: 'Post an ad', hint: 'Let a room or a whole property' },
+    RoomWanted: { title: 'Room wanted', hint: 'Let advertisers come to you' },
+    RoomsWanted: { title: 'Rooms wanted', hint: 'See who is looking near you' },
+  },
   feedback: 'Feedback',
 };

@@ -12,12 +12,6 @@ export const saved = {
       hint: 'Ads that you hide leave your list and map, and wait here.',
     },
   },
-  search: 'Search an area',
-  note: 'Your note: %{note}',
-  closed: {
-    paused: 'Paused by the advertiser, and closed to new messages.',
-    let: 'This has been let, and is closed to new messages.',
-  },
   gone: 'This ad is no longer available.',
   remove: 'Remove',
 };

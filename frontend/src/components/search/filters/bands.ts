@@ -45,6 +45,7 @@ function getToggledRun({
 }: Record<'first' | 'last' | 'tapped', number>): [number, number] {
   if (tapped === first) return [first + 1, last];
   if (tapped === last) return [first, last - 1];
-  if (first === -1 || (first < tapped && tapped < last)) return [tapped, tapped];
+  if (first === -1 || (first < tapped && tapped < last))
+    return [tapped, tapped];
   return [Math.min(first, tapped), Math.max(last, tapped)];
 }

@@ -26,13 +26,10 @@ export function formatLimit({
 }
 
 /** Monthly pence, from an amount in the chosen period or in the one that it names ("150pw"). */
-function readLimit({
-  typed,
-  period,
-}: {
-  typed: string;
-  period: RentPeriod;
-}): { pcm?: number; problem?: string } {
+function readLimit({ typed, period }: { typed: string; period: RentPeriod }): {
+  pcm?: number;
+  problem?: string;
+} {
   if (typed.trim() === '') return {};
   const money = parseTypedMoney(typed);
   if ('problem' in money) return money;
@@ -54,7 +51,9 @@ export function readLimits({
 }): { limits: RentLimits; problems: TypedLimits } {
   function read(limit: keyof RentLimits): ReturnType<typeof readLimit> {
     const text = typed[limit];
-    return text === undefined ? { pcm: limits[limit] } : readLimit({ typed: text, period });
+    return text === undefined
+      ? { pcm: limits[limit] }
+      : readLimit({ typed: text, period });
   }
   const min = read('rentMin');
   const max = read('rentMax');

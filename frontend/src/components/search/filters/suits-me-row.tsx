@@ -22,7 +22,9 @@ export function SuitsMeRow({ criteria, onChange }: ControlProps): ReactNode {
         label={t('filters.suitsMe.title')}
         hint={t('filters.suitsMe.hint', { summary })}
         value={isSuited({ criteria, seeker })}
-        onChange={(isOn) => onChange(getSuitsMePatch({ criteria, seeker, isOn }))}
+        onChange={(isOn) =>
+          onChange(getSuitsMePatch({ criteria, seeker, isOn }))
+        }
       />
     </SectionPanel>
   );

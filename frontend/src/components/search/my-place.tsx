@@ -1,0 +1,93 @@
+import type { Place, SearchArea } from '@flatshare/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../locales';
+import { useSearchStore } from '../../stores/search';
+import { showToast } from '../../utils/toast';
+import { shortenPlaceLabel } from '../cards/card-text';
+import { Callout, IconAction, ListRow, Screen } from '../ui';
+import { toAreaAround } from './areas';
+import { PlaceSearch } from './place-search';
+
+export function MyPlaceRow({
+  onSearchNear,
+  onEdit,
+}: {
+  onSearchNear: (area: SearchArea) => void;
+  onEdit: () => void;
+}): ReactNode {
+  const myPlace = useSearchStore((state) => state.myPlace);
+  if (!myPlace) {
+    return (
+      <ListRow
+        icon="map-marker-star-outline"
+        title={t('search.myPlace.unset')}
+        subtitle={t('search.myPlace.hint')}
+        onPress={onEdit}
+      />
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <View style={styles.fill}>
+        <ListRow
+          icon="map-marker-star"
+          title={t('search.myPlace.near')}
+          subtitle={myPlace.label}
+          onPress={() => onSearchNear(toAreaAround(myPlace))}
+        />
+      </View>
+      <IconAction
+        icon="pencil-outline"
+        label={t('search.myPlace.change')}
+        onPress={onEdit}
+      />
+    </View>
+  );
+}
+
+export function MyPlaceEditor({
+  onPinned,
+  onClose,
+}: {
+  onPinned?: () => void;
+  onClose: () => void;
+}): ReactNode {
+  const { myPlace, setMyPlace } = useSearchStore();
+
+  function pin({ label, lat, lng }: Place): void {
+    setMyPlace({ label, lat, lng });
+    const place = shortenPlaceLabel(label);
+    showToast({ message: t('search.myPlace.pinned', { place }) });
+    onPinned?.();
+    onClose();
+  }
+
+  return (
+    <Screen title={t('search.myPlace.title')} onBack={onClose} isScrolling>
+      <PlaceSearch label={t('search.myPlace.field')} autoFocus onPick={pin}>
+        <Callout
+          icon="map-marker-star-outline"
+          message={t('search.myPlace.explanation')}
+        />
+        {myPlace && (
+          <ListRow
+            icon="map-marker-remove-outline"
+            title={t('search.myPlace.unpin')}
+            subtitle={myPlace.label}
+            isDestructive
+            onPress={() => {
+              setMyPlace(null);
+              onClose();
+            }}
+          />
+        )}
+      </PlaceSearch>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+});
