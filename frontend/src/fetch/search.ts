@@ -135,13 +135,10 @@ export type LiveSummary = {
 };
 
 /** The total follows each hide at once, ahead of the server's next count. */
-export function useSearchSummary({
-  criteria,
-  isEnabled = true,
-}: {
-  criteria: Criteria;
-  isEnabled?: boolean;
-}): LiveSummary {
+export function useSearchSummary(
+  criteria: Criteria,
+  { isEnabled = true } = {},
+): LiveSummary {
   const hideCount = useMarksStore(selectHideCount);
   const { data, isPlaceholderData, isPaused } = useQuery({
     queryKey: [...searchKeys.summary, toQueryParams(criteria)],

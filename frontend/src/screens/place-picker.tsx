@@ -67,11 +67,11 @@ export function PlacePickerScreen({
   route,
   navigation,
 }: ScreenProps<'PlacePicker'>): ReactNode {
-  const mode = route.params?.mode;
+  const purpose = route.params?.purpose;
   const goBack = useGoBack();
   const { criteria, startSearch, setWhere, setSort } = useSearchStore();
   const [areas, setAreas] = useState(
-    mode === 'edit' ? (criteria.areas ?? []) : [],
+    purpose === 'edit-search' ? (criteria.areas ?? []) : [],
   );
   const [isAdding, setIsAdding] = useState(false);
   const [isEditingMyPlace, setIsEditingMyPlace] = useState(false);
@@ -79,14 +79,14 @@ export function PlacePickerScreen({
   const isFull = areas.length >= MAX_AREAS;
   const preview = useMemo(
     () =>
-      mode === 'edit'
+      purpose === 'edit-search'
         ? { ...criteria, bbox: undefined, polygon: undefined, areas }
         : { areas },
-    [mode, criteria, areas],
+    [purpose, criteria, areas],
   );
 
   function search(chosen: SearchArea[]): void {
-    if (mode === 'edit') setWhere({ areas: chosen });
+    if (purpose === 'edit-search') setWhere({ areas: chosen });
     else startSearch({ criteria: { areas: chosen } });
     // This replaces the picker when no search lies beneath it.
     navigation.popTo('Search');
@@ -104,7 +104,7 @@ export function PlacePickerScreen({
     else search([area]);
   }
 
-  if (mode === 'my-place') {
+  if (purpose === 'my-place') {
     return (
       <MyPlaceEditor onPinned={() => setSort('distance')} onClose={goBack} />
     );

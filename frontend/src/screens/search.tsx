@@ -70,7 +70,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
             <WhereButton
               place={place}
               onPress={() =>
-                navigation.navigate('PlacePicker', { mode: 'edit' })
+                navigation.navigate('PlacePicker', { purpose: 'edit-search' })
               }
             />
           </TopBar>

@@ -1,9 +1,7 @@
 import type { Point } from '@flatshare/contract';
-import { type ReactNode, useState } from 'react';
-import { findMyLocation, useLocationPermission } from '../../device/location';
+import type { ReactNode } from 'react';
 import { t } from '../../locales';
-import { showToast } from '../../utils/toast';
-import { isInUk } from '../map/uk-outline';
+import { useMyLocation } from '../map/use-my-location';
 import { ListRow } from '../ui';
 
 /** About 100 m, since the point goes into links and saved searches. */
@@ -16,31 +14,20 @@ export function MyLocationRow({
 }: {
   onFound: (point: Point) => void;
 }): ReactNode {
-  const permission = useLocationPermission();
-  const [isLocating, setIsLocating] = useState(false);
-  if (permission !== 'granted' && permission !== 'undetermined') return null;
+  const { isOffered, isLocating, locate } = useMyLocation();
+  if (!isOffered) return null;
 
-  async function locate(): Promise<void> {
-    setIsLocating(true);
-    const result = await findMyLocation();
-    setIsLocating(false);
-    if (result.outcome !== 'found') {
-      showToast({ message: t(`search.picker.location.${result.outcome}`) });
-    } else if (!isInUk(result.point)) {
-      showToast({ message: t('search.picker.location.abroad') });
-    } else {
-      onFound({ lat: blur(result.point.lat), lng: blur(result.point.lng) });
-    }
+  async function find(): Promise<void> {
+    const point = await locate();
+    if (point) onFound({ lat: blur(point.lat), lng: blur(point.lng) });
   }
 
   return (
     <ListRow
       icon="crosshairs-gps"
-      title={t(
-        isLocating ? 'search.picker.locating' : 'search.picker.useLocation',
-      )}
+      title={t(isLocating ? 'search.picker.locating' : 'map.locate')}
       isDisabled={isLocating}
-      onPress={() => void locate()}
+      onPress={() => void find()}
     />
   );
 }

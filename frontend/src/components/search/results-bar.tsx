@@ -41,7 +41,7 @@ function SortButton(): ReactNode {
   function choose(chosen: Sort): void {
     setIsOpen(false);
     if (chosen === 'distance' && !myPlace) {
-      navigation.navigate('PlacePicker', { mode: 'my-place' });
+      navigation.navigate('PlacePicker', { purpose: 'my-place' });
       return;
     }
     setSort(chosen);
@@ -96,8 +96,7 @@ export function ResultsBar(): ReactNode {
   const { colors } = useAppTheme();
   const { criteria, view, setView } = useSearchStore();
   const isNarrow = useColumnWidth() < NARROW_WIDTH;
-  const { summary, isOutdated } = useSearchSummary({
-    criteria,
+  const { summary, isOutdated } = useSearchSummary(criteria, {
     isEnabled: useIsFocused(),
   });
 

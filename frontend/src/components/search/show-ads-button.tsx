@@ -17,7 +17,7 @@ export function ShowAdsButton({
   onPress: () => void;
 }): ReactNode {
   const [counted] = useDebounce(criteria, COUNT_DELAY_MS);
-  const { summary } = useSearchSummary({ criteria: counted });
+  const { summary } = useSearchSummary(counted);
   const label = summary
     ? t('filters.show', toTotalOptions(summary.total))
     : t('filters.showUncounted');

@@ -67,7 +67,6 @@ export const search = {
     clear: 'Clear the text',
     noMatch: 'No place matches that',
     noMatchHint: 'Check the spelling, or try a nearby town or a postcode.',
-    useLocation: 'Use my location',
     locating: 'Finding you…',
     nearMe: 'Near me',
     full: 'That is the most: %{count} areas. Remove one to add another.',
@@ -76,11 +75,6 @@ export const search = {
     areaOnly: 'This area only',
     plusMiles: '+ %{miles} mi',
     recent: 'Recent places',
-    location: {
-      denied: 'Location is off, so type a place instead.',
-      unavailable: "We couldn't find where you are. Type a place instead.",
-      abroad: 'You seem to be outside the UK, so type a place instead.',
-    },
     kind: {
       region: 'Region',
       city: 'City',

@@ -64,7 +64,9 @@ function RentControl({ criteria, onChange }: ControlProps): ReactNode {
   const limits = { rentMin: criteria.rentMin, rentMax: criteria.rentMax };
   const { problems } = readLimits({ typed, limits, period });
   const { summary } = useSearchSummary({
-    criteria: { ...criteria, rentMin: undefined, rentMax: undefined },
+    ...criteria,
+    rentMin: undefined,
+    rentMax: undefined,
   });
 
   function type(limit: keyof RentLimits, text: string): void {
