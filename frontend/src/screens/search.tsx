@@ -11,7 +11,7 @@ import { describeWhere } from '../components/search/search-text';
 import { useSearchLink } from '../components/search/use-search-link';
 import { WhereButton } from '../components/search/where-button';
 import { IconAction, Screen, TopBar } from '../components/ui';
-import { shareLink } from '../device/share';
+import { shareLink } from '../device/share-link';
 import { t } from '../locales';
 import type { ScreenProps } from '../route-params';
 import { recordSearch } from '../stores/recents';
