@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useMarksSync } from '../fetch/marks';
 import type { StackParams } from '../route-params';
 import { AdScreen } from '../screens/ad';
 import { AdEditorScreen } from '../screens/ad-editor';
@@ -15,6 +16,7 @@ import { TabNavigator } from './tab-navigator';
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function SignedInNavigator(): ReactNode {
+  useMarksSync();
   return (
     <NavigationContainer
       linking={linking}
