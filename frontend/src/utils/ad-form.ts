@@ -185,7 +185,8 @@ export function readAdForm({ form, lookup }: FormWithLookup): FormReading {
     fields: withoutAnswers(asked, Object.keys(broken)),
     problems: { ...broken, ...problems },
     location,
-    isPostcodeUnchecked: typedPostcode !== '' && !isChecked,
+    isPostcodeUnchecked:
+      typedPostcode !== '' && !isChecked && !problems.postcode,
     unasked,
   };
 }

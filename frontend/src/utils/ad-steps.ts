@@ -47,6 +47,10 @@ const STEP_OF_QUESTION: Record<QuestionName, AdStep> = {
   description: 'photos',
 };
 
+export function getStepOf(name: QuestionName): AdStep {
+  return STEP_OF_QUESTION[name];
+}
+
 export type Gap = { name: QuestionName; step: AdStep; message: string };
 
 export function toGaps(messages: AdProblems): Gap[] {

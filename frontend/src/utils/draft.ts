@@ -12,7 +12,8 @@ import type { AdStep } from './ad-steps';
 
 export type DraftPhoto = {
   id: string;
-  localUri: string | null;
+  /** Whether the phone keeps its file, under the same id. */
+  isOnPhone: boolean;
   uploaded: Photo | null;
 };
 
@@ -83,7 +84,7 @@ function toLookup(ad: Ad): PostcodeLookup | null {
   return { typed: postcode, location: { postcode, lat, lng, ...place } };
 }
 
-function toAnswers(ad: Ad): Pick<Draft, 'form' | 'lookup'> {
+export function toAnswers(ad: Ad): Pick<Draft, 'form' | 'lookup'> {
   return { form: toAdForm(pickAdFields(ad)), lookup: toLookup(ad) };
 }
 
@@ -97,7 +98,7 @@ export function createDraftFromAd({
     ...toAnswers(ad),
     photos: ad.photos.map((photo) => ({
       id: photo.id,
-      localUri: null,
+      isOnPhone: false,
       uploaded: photo,
     })),
     server: toServerCopy(ad),
@@ -130,7 +131,6 @@ export function needsSync(draft: Draft): boolean {
   const photoIds = draft.photos.map((photo) => photo.id);
   return (
     isPostcodeUnchecked ||
-    draft.removedPhotoIds.length > 0 ||
     !isEqual(fields, draft.server.fields) ||
     !isEqual(photoIds, draft.server.photoIds)
   );
@@ -162,7 +162,7 @@ function mergePhotos({ draft, ad }: { draft: Draft; ad: Ad }): DraftPhoto[] {
     .filter((id) => theirs.has(id) || !mine.get(id)?.uploaded)
     .map((id) => ({
       id,
-      localUri: mine.get(id)?.localUri ?? null,
+      isOnPhone: mine.get(id)?.isOnPhone ?? false,
       uploaded: theirs.get(id) ?? null,
     }));
 }

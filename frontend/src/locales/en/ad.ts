@@ -10,10 +10,12 @@ export const ad = {
   closed: 'Closed to contact',
   goneTitle: 'This ad is no longer here',
   goneBody: 'It was taken down. There are others in search.',
-  goneAction: 'Back to search',
+  goneAction: 'Go back',
   cardOnly: 'The rest of this ad loads when you are back online.',
   earlyContactNote:
-    'Premium members can message now. Everyone can from %{when}.',
+    'Early contact: premium only, then open to all from %{when}.',
+  earlyContactPremium:
+    'Early contact: you can message now, others from %{when}.',
   statusNote: {
     draft: 'This is a draft. Only you can see it.',
     paused: 'This ad is paused, so it takes no new messages for now.',
@@ -74,7 +76,8 @@ export const ad = {
   },
   people: {
     title: 'The people',
-    memberSince: 'Member since %{date}',
+    memberSince: '%{role} · joined %{date}',
+    advertiser: 'Advertiser',
     aged: 'Aged %{band}',
     smoker: 'Smoker',
     nonSmoker: 'Non-smoker',
@@ -134,8 +137,7 @@ export const ad = {
     below: '%{amount} below the local median',
     above: '%{amount} above the local median',
     level: 'In line with the local median',
-    basis:
-      'The median is %{median} pcm, from %{count} similar live ads within %{radius}.',
+    basis: 'From %{count} similar live ads within %{radius}.',
     thisAd: 'This ad',
     median: 'Median',
   },
@@ -154,9 +156,7 @@ export const ad = {
     hint: 'Only you can see it.',
     save: 'Save note',
   },
-  safety: {
-    title: 'Never pay before you view',
-    body: 'See the home and meet the advertiser before you send any money.',
-  },
+  safety:
+    'Never pay before you view. See the home and meet the advertiser before you send any money.',
   history: 'First listed %{listed} · Last confirmed %{confirmed}',
 };

@@ -1,0 +1,319 @@
+import { usePreventRemove } from '@react-navigation/native';
+import {
+  type ComponentRef,
+  type ReactNode,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { type HostInstance, Keyboard, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Text } from 'react-native-paper';
+import { commitDraft, syncDraft } from '../../fetch/draft-sync';
+import { t } from '../../locales';
+import { useIsOffline } from '../../stores/connection';
+import {
+  editDraftForm,
+  updateDraft,
+  useDraftActivityStore,
+} from '../../stores/drafts';
+import { space, useAppTheme } from '../../styles';
+import { readAdForm } from '../../utils/ad-form';
+import { AD_STEPS, type AdStep, type Gap } from '../../utils/ad-steps';
+import {
+  type Draft,
+  isBlankDraft,
+  isEditOfPublishedAd,
+} from '../../utils/draft';
+import { showToast } from '../../utils/toast';
+import {
+  Callout,
+  FieldMessage,
+  PrimaryButton,
+  Screen,
+  SecondaryButton,
+  TextButton,
+  TopBar,
+} from '../ui';
+import { AdPreview } from './ad-preview';
+import { DetailsStep } from './details-step';
+import { type Editor, EditorContext } from './editor-context';
+import { GapsSheet } from './gaps-sheet';
+import { PhotosStep } from './photos-step';
+import { RentStep } from './rent-step';
+import { StepProgress } from './step-progress';
+import { SyncStatus } from './sync-status';
+import { TypeStep } from './type-step';
+import { useGaps } from './use-gaps';
+import { usePostcodeCheck, WhereStep } from './where-step';
+
+function StepHeading({ draft }: { draft: Draft }): ReactNode {
+  const { colors } = useAppTheme();
+  const isStorageFailing = useDraftActivityStore(
+    (state) => state.isStorageFailing,
+  );
+  const isWholeDetails = draft.step === 'details' && draft.form.type !== 'room';
+  return (
+    <View style={styles.heading}>
+      <View style={styles.overline}>
+        <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+          {t('editor.progress', {
+            step: AD_STEPS.indexOf(draft.step) + 1,
+            total: AD_STEPS.length,
+          })}
+        </Text>
+        <SyncStatus draft={draft} />
+      </View>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="headlineSmall"
+        style={styles.title}
+      >
+        {t(`editor.headings.${isWholeDetails ? 'wholeDetails' : draft.step}`)}
+      </Text>
+      {isStorageFailing && (
+        <Callout tone="error" message={t('editor.storageFailing')} />
+      )}
+    </View>
+  );
+}
+
+export function DraftEditor({
+  draft,
+  onDone,
+}: {
+  draft: Draft;
+  onDone: () => void;
+}): ReactNode {
+  const { id, form, lookup, step } = draft;
+  const isOffline = useIsOffline();
+  const reading = useMemo(() => readAdForm({ form, lookup }), [form, lookup]);
+  const postcodeCheck = usePostcodeCheck({ draft, reading });
+  const gaps = useGaps({ draft, reading });
+  const [wanted, setWanted] = useState<Editor['wanted']>(null);
+  const [isListingGaps, setIsListingGaps] = useState(false);
+  const [isPreviewing, setIsPreviewing] = useState(false);
+  const [isCommitting, setIsCommitting] = useState(false);
+  const scrollView = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const questions = useRef<HostInstance>(null);
+
+  const isPublished = isEditOfPublishedAd(draft);
+  const previousStep = AD_STEPS[AD_STEPS.indexOf(step) - 1];
+  const nextStep = AD_STEPS[AD_STEPS.indexOf(step) + 1];
+
+  usePreventRemove(isPreviewing && !isCommitting, () => setIsPreviewing(false));
+
+  const scrollTo = useCallback((question: HostInstance) => {
+    if (!questions.current) return;
+    question.measureLayout(questions.current, (_left, top) =>
+      scrollView.current?.scrollTo({ y: Math.max(top - space.xxl, 0) }),
+    );
+  }, []);
+
+  function goTo(target: AdStep): void {
+    Keyboard.dismiss();
+    setWanted(null);
+    updateDraft(id, (latest) => ({ ...latest, step: target }));
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function jumpTo(gap: Gap): void {
+    setIsListingGaps(false);
+    setIsPreviewing(false);
+    if (gap.step !== step) goTo(gap.step);
+    setWanted({ name: gap.name });
+  }
+
+  function goOnTo(target: AdStep): void {
+    const gap = gaps.all.find((other) => other.step === step);
+    if (!gap) return goTo(target);
+    gaps.reveal([step]);
+    jumpTo(gap);
+  }
+
+  function showGaps(): void {
+    gaps.reveal(AD_STEPS);
+    setIsListingGaps(true);
+  }
+
+  async function commit(): Promise<void> {
+    Keyboard.dismiss();
+    if (gaps.all.length > 0) return showGaps();
+    setIsListingGaps(false);
+    setIsCommitting(true);
+    const outcome = await commitDraft(id);
+    if (outcome === 'done') {
+      showToast({
+        message: t(isPublished ? 'editor.changesSaved' : 'editor.published'),
+      });
+      return onDone();
+    }
+    setIsCommitting(false);
+    if (outcome === 'stopped' || outcome.fields) showGaps();
+    if (outcome !== 'stopped') showToast({ message: outcome.message });
+  }
+
+  function saveDraft(): void {
+    if (!isOffline) void syncDraft(id);
+    showToast({
+      message: t(isOffline ? 'editor.draftSavedOffline' : 'editor.draftSaved'),
+    });
+    onDone();
+  }
+
+  const commitButton = (
+    <PrimaryButton
+      label={t(isPublished ? 'editor.saveChanges' : 'editor.publish')}
+      isBusy={isCommitting}
+      isDisabled={isOffline}
+      onPress={commit}
+      style={styles.mainButton}
+    />
+  );
+  const offlineNote = isOffline && (
+    <FieldMessage hint={t('editor.offlinePublish')} />
+  );
+  const gapsSheet = (
+    <GapsSheet
+      isOpen={isListingGaps}
+      gaps={gaps.all}
+      onPick={jumpTo}
+      onClose={() => setIsListingGaps(false)}
+    />
+  );
+
+  if (isPreviewing) {
+    return (
+      <Screen
+        title={t('editor.preview')}
+        onBack={() => setIsPreviewing(false)}
+        footer={
+          <>
+            {offlineNote}
+            <View style={styles.buttons}>
+              <SecondaryButton
+                label={t('editor.keepEditing')}
+                onPress={() => setIsPreviewing(false)}
+              />
+              {commitButton}
+            </View>
+          </>
+        }
+      >
+        <AdPreview draft={draft} reading={reading} />
+        {gapsSheet}
+      </Screen>
+    );
+  }
+
+  const editor: Editor = {
+    draft,
+    reading,
+    wanted,
+    scrollTo,
+    answer: (answers) => editDraftForm(id, answers),
+    setTyping: gaps.setTyping,
+    getError: (name) => gaps.shown.find((gap) => gap.name === name)?.message,
+  };
+  const isPostcodeBlocking =
+    step === 'where' &&
+    ['empty', 'checking', 'refused'].includes(postcodeCheck.state);
+
+  return (
+    <Screen
+      isScrolling
+      scrollRef={scrollView}
+      header={
+        <>
+          <TopBar
+            title={t(isPublished ? 'editor.titleEdit' : 'editor.titleNew')}
+            actions={
+              isPublished ? (
+                <TextButton
+                  label={t('common.save')}
+                  isDisabled={isOffline || isCommitting}
+                  onPress={commit}
+                />
+              ) : (
+                <TextButton
+                  label={t('editor.saveDraft')}
+                  isDisabled={isBlankDraft(draft) || isCommitting}
+                  onPress={saveDraft}
+                />
+              )
+            }
+          />
+          <StepProgress
+            current={step}
+            flagged={gaps.shown.map((gap) => gap.step)}
+            onPick={goTo}
+          />
+        </>
+      }
+      footer={
+        <>
+          {!nextStep && offlineNote}
+          <View style={styles.buttons}>
+            {previousStep && (
+              <TextButton
+                label={t('editor.previous')}
+                onPress={() => goTo(previousStep)}
+              />
+            )}
+            {nextStep ? (
+              <PrimaryButton
+                label={t('common.next')}
+                isBusy={isCommitting}
+                isDisabled={isPostcodeBlocking}
+                onPress={() => goOnTo(nextStep)}
+                style={styles.mainButton}
+              />
+            ) : (
+              <>
+                <SecondaryButton
+                  label={t('editor.preview')}
+                  onPress={() => setIsPreviewing(true)}
+                />
+                {commitButton}
+              </>
+            )}
+          </View>
+        </>
+      }
+    >
+      <EditorContext value={editor}>
+        <View
+          ref={questions}
+          collapsable={false}
+          style={[styles.questions, isCommitting && styles.locked]}
+        >
+          <StepHeading draft={draft} />
+          {step === 'type' && <TypeStep />}
+          {step === 'where' && <WhereStep check={postcodeCheck} />}
+          {step === 'rent' && <RentStep />}
+          {step === 'details' && <DetailsStep />}
+          {step === 'photos' && <PhotosStep />}
+        </View>
+      </EditorContext>
+      {gapsSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: space.xs },
+  overline: {
+    minHeight: 18,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
+  title: { fontWeight: '700' },
+  questions: { gap: space.lg },
+  locked: { pointerEvents: 'none' },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  mainButton: { flex: 1, paddingHorizontal: space.sm },
+});

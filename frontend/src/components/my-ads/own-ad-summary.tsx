@@ -1,0 +1,119 @@
+import { type AdStatus, isRunning, toMonthlyPence } from '@flatshare/contract';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { toPicture, useDraftPictures } from '../../fetch/photos';
+import { t } from '../../locales';
+import { radius, space, useAppTheme } from '../../styles';
+import { pickAdFields, readAdForm } from '../../utils/ad-form';
+import { MutedText } from '../ad/ad-parts';
+import { describeRent, describeType } from '../cards/card-text';
+import { Icon, Tag, type Tone } from '../ui';
+import type { OwnAd } from './own-ads';
+
+const STATUS_TONES: Record<AdStatus, Tone> = {
+  draft: 'neutral',
+  live: 'success',
+  paused: 'warning',
+  let: 'accent',
+  removed: 'error',
+};
+
+/** A published ad is shown as seekers see it, and a draft as it was last typed. */
+function describeOwnAd({ status, ad, draft }: OwnAd): {
+  title: string;
+  rent: string;
+  place: string;
+} {
+  const reading = status === 'draft' && draft ? readAdForm(draft) : undefined;
+  const fields = reading?.fields ?? pickAdFields(ad ?? {});
+  const area = reading
+    ? (reading.location?.areaName ?? draft?.form.postcode)
+    : ad?.areaName;
+  return {
+    title:
+      (reading ? draft?.form.title.trim() : fields.title) ||
+      t('myAds.untitled'),
+    rent: fields.rent
+      ? describeRent({ rentPcm: toMonthlyPence(fields.rent) })
+      : '',
+    place: [describeType(fields), area].filter(Boolean).join(' · '),
+  };
+}
+
+export function getOwnAdTitle(own: OwnAd): string {
+  return describeOwnAd(own).title;
+}
+
+export function OwnAdSummary({
+  own,
+  now,
+}: {
+  own: OwnAd;
+  now: Date;
+}): ReactNode {
+  const { colors } = useAppTheme();
+  const { status, ad, draft } = own;
+  const { title, rent, place } = describeOwnAd(own);
+  const draftPhotos = status === 'draft' ? draft?.photos : undefined;
+  const [draftCover] = useDraftPictures(draftPhotos?.slice(0, 1) ?? []);
+  const cover = draftPhotos ? draftCover : ad?.photos.map(toPicture)[0];
+  const isBoosted =
+    status === 'live' && isRunning({ until: ad?.boostedUntil ?? null, now });
+
+  return (
+    <View style={styles.summary}>
+      <View style={[styles.cover, { backgroundColor: colors.surfaceVariant }]}>
+        {cover ? (
+          <Image
+            alt=""
+            source={cover.thumbnailUri}
+            placeholder={cover.blurhash && { blurhash: cover.blurhash }}
+            recyclingKey={cover.id}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon name="image-outline" size={28} />
+        )}
+      </View>
+      <View style={styles.words}>
+        <View style={styles.top}>
+          <Tag
+            label={t(`labels.status.${status}`)}
+            tone={STATUS_TONES[status]}
+          />
+          {isBoosted && <Tag label={t('card.boosted')} tone="accent" />}
+          <Text variant="titleMedium" style={styles.rent}>
+            {rent}
+          </Text>
+        </View>
+        <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <MutedText>{place}</MutedText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: space.md },
+  cover: {
+    width: 92,
+    height: 92,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.panel,
+  },
+  words: { flex: 1, gap: space.xs },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  rent: { marginLeft: 'auto', fontWeight: '700' },
+  title: { lineHeight: 20 },
+});
