@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useMarksSync } from '../fetch/marks';
+import { useDraftSync } from '../fetch/draft-sync';
 import type { StackParams } from '../route-params';
 import { AdScreen } from '../screens/ad';
 import { AdEditorScreen } from '../screens/ad-editor';
@@ -16,6 +17,7 @@ import { TabNavigator } from './tab-navigator';
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function SignedInNavigator(): ReactNode {
+  useDraftSync();
   useMarksSync();
   return (
     <NavigationContainer
