@@ -77,17 +77,25 @@ export async function runQuietly(commandLine, options) {
   );
 }
 
+/** npm signals the shell that it ran us with, and Debian's shell dies without passing that on. */
+function stopWithParent() {
+  const parent = process.ppid;
+  const timer = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(timer);
+    if (!STOP_SIGNAL.aborted) stopChildren('SIGTERM');
+  }, 100).unref();
+}
+
 /**
  * Runs a script's work, passing signals on to whatever it has started.
  * @param {() => Promise<number | void>} work Gives the exit code.
  */
 export async function runScript(work) {
   for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
-    process.on(signal, () => {
-      if (children.size === 0) process.exit(toExitCode(signal));
-      stopChildren(signal);
-    });
+    process.on(signal, () => stopChildren(signal));
   }
+  if (process.env.npm_lifecycle_event) stopWithParent();
   try {
     process.exitCode = (await work()) ?? 0;
   } catch (error) {

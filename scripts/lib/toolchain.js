@@ -1,6 +1,6 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { findOnPath, fromRoot, isExecutable } from './paths.js';
+import { findOnPath, fromRoot } from './paths.js';
 import { run, runQuietly, ScriptError } from './processes.js';
 import { withProgress } from './progress.js';
 
@@ -25,9 +25,11 @@ function putFirstOnPath(folder) {
 }
 
 /** @param {string} command */
-async function readVersion(command) {
-  const { code, output } = await run([command, '--version'], { isQuiet: true });
-  return code === 0 ? output.trim() : undefined;
+function readVersion(command) {
+  return runQuietly([command, '--version']).then(
+    (output) => output.trim(),
+    () => undefined,
+  );
 }
 
 /**
@@ -35,8 +37,7 @@ async function readVersion(command) {
  * @param {string} command
  */
 async function hasWorking(folder, command) {
-  const file = path.join(folder, command);
-  return isExecutable(file) && (await readVersion(file)) !== undefined;
+  return (await readVersion(path.join(folder, command))) !== undefined;
 }
 
 /** The npm that started this script, which on Windows cannot be spawned by name. */
@@ -67,8 +68,10 @@ export async function provideNode(downloads) {
   if (await hasWorking(fromConda, 'node')) return fromConda;
   if (await hasWorking(fromNpm, 'node')) return fromNpm;
 
-  const label = `Fetching Node 24 into ${downloads}, as ${process.version} is not supported`;
-  return withProgress(label, async () => {
+  console.error(
+    `This needs a newer Node than ${process.version}, and keeps its own in ${downloads}.`,
+  );
+  return withProgress('Fetching Node 24', async () => {
     if (findOnPath('micromamba')) {
       rmSync(folder, { recursive: true, force: true });
       const create = 'micromamba create -y -c conda-forge nodejs=24 -p';
