@@ -1,24 +1,20 @@
 import 'reflect-metadata';
-import multipart from '@fastify/multipart';
-import { MAX_PHOTO_BYTES } from '@flatshare/contract';
 import {
   type DynamicModule,
   StandardSchemaValidationPipe,
 } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
-import {
-  FastifyAdapter,
-  type NestFastifyApplication,
-} from '@nestjs/platform-fastify';
-import type { FastifyReply } from 'fastify';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { invalidInput } from './api-error.ts';
 import { AppModule } from './app.module.ts';
 import { Clock } from './clock.ts';
 import { CoreModule } from './core.module.ts';
 import type { Env } from './env.ts';
-import { ErrorFilter, sendError } from './http/error.filter.ts';
-import { MAX_JSON_BYTES, REQUEST_TIMEOUT_MS } from './limits.ts';
-import { logger } from './logger.ts';
+import { API_PREFIX } from './http/api-path.ts';
+import { createAdapter } from './http/create-adapter.ts';
+import { ErrorFilter } from './http/error.filter.ts';
+import { serveOpenApi } from './http/open-api.ts';
+import { logger, nestLogger } from './logger.ts';
 import { SocketAdapter } from './realtime/socket-adapter.ts';
 
 /** The whole server, started but not yet listening. The database must be open. */
@@ -32,33 +28,22 @@ export async function createApp({
   extraModules?: DynamicModule['imports'];
 }): Promise<NestFastifyApplication> {
   logger.level = env.logLevel;
-  const adapter = new FastifyAdapter({
-    bodyLimit: MAX_JSON_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: env.trustedProxies.length > 0 && env.trustedProxies,
-    skipMiddie: true,
-    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
-      sendError(reply, error),
-  });
-  adapter.getInstance().decorateRequest('viewer', null);
-
+  const adapter = await createAdapter(env);
   const app = await NestFactory.create<NestFastifyApplication>(
     {
       module: AppModule,
       imports: [CoreModule.register({ env, clock }), ...extraModules],
     },
     adapter,
-    { logger: ['error', 'warn'], abortOnError: false },
+    { logger: nestLogger, abortOnError: false },
   );
-  app.setGlobalPrefix('api');
+  app.setGlobalPrefix(API_PREFIX);
   app.useGlobalPipes(
     new StandardSchemaValidationPipe({ exceptionFactory: invalidInput }),
   );
   app.useGlobalFilters(new ErrorFilter());
   app.useWebSocketAdapter(new SocketAdapter({ app, env }));
-  await app.register(multipart, {
-    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, parts: 11 },
-  });
+  serveOpenApi(app);
 
   await app.init();
   await adapter.getInstance().ready();

@@ -1,3 +1,4 @@
+import type { LoggerService } from '@nestjs/common';
 import { destination, pino } from 'pino';
 
 type LoggedError = {
@@ -47,3 +48,14 @@ export const logger = pino(
   },
   destination({ sync: false }),
 );
+
+/** Nest's own faults, such as a failed scheduled job. Its account of each start is dropped. */
+export const nestLogger: LoggerService = {
+  log() {},
+  warn: (message: unknown) => logger.warn(String(message)),
+  // Nest follows a message with its stack, which may quote a query's values.
+  error: (problem: unknown) =>
+    typeof problem === 'string'
+      ? logger.error(problem.split('\n', 1)[0])
+      : logger.error({ error: problem }, 'unhandled failure'),
+};

@@ -67,6 +67,8 @@ export const conversationSchema = z.object({
 export type Conversation = z.infer<typeof conversationSchema>;
 
 export const inboxQuerySchema = z.object({ cursor: cursorSchema.optional() });
+export type InboxQuery = z.infer<typeof inboxQuerySchema>;
+
 export const inboxPageSchema = z.object({
   conversations: z.array(conversationSchema),
   unreadTotal: z.int(),
@@ -91,7 +93,10 @@ export const messagesPageSchema = z.object({
 export type MessagesPage = z.infer<typeof messagesPageSchema>;
 
 export const readMarkerSchema = z.object({ position: positionParam });
+export type ReadMarker = z.infer<typeof readMarkerSchema>;
+
 export const blockChangeSchema = z.object({ blocked: z.boolean() });
+export type BlockChange = z.infer<typeof blockChangeSchema>;
 
 export type SendResult = { message: Message } | { error: ApiErrorBody };
 

@@ -1,9 +1,10 @@
 import {
+  applyDecorators,
   createParamDecorator,
-  type CustomDecorator,
   type ExecutionContext,
   SetMetadata,
 } from '@nestjs/common';
+import { ApiSecurity } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 
 export type Viewer = { id: string; sessionId: string; isPremium: boolean };
@@ -17,8 +18,8 @@ declare module 'fastify' {
 export const IS_PUBLIC = 'isPublic';
 
 /** Opens a route, or a whole controller, to callers without a token. */
-export function Public(): CustomDecorator {
-  return SetMetadata(IS_PUBLIC, true);
+export function Public(): MethodDecorator & ClassDecorator {
+  return applyDecorators(SetMetadata(IS_PUBLIC, true), ApiSecurity({}));
 }
 
 export const CurrentViewer = createParamDecorator(

@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { ConversationsController } from './conversations.controller.ts';
+import { ConversationsGateway } from './conversations.gateway.ts';
+import { ConversationsService } from './conversations.service.ts';
 
-@Module({})
+@Module({
+  controllers: [ConversationsController],
+  providers: [ConversationsService, ConversationsGateway],
+})
 export class ConversationsModule {}

@@ -1,4 +1,9 @@
-import { noticeKindSchema, type SearchArea } from '@flatshare/contract';
+import {
+  type Bbox,
+  noticeKindSchema,
+  type SearchArea,
+} from '@flatshare/contract';
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -44,8 +49,12 @@ export const conversationTable = pgTable(
     index().on(table.seekerId, table.lastMessageAt),
     index().on(table.advertiserId, table.lastMessageAt),
     index().on(table.startedBy, table.createdAt),
+    index()
+      .on(table.blockedBy)
+      .where(sql`${table.blockedBy} is not null`),
   ],
 );
+export type ConversationRow = typeof conversationTable.$inferSelect;
 
 export const messageTable = pgTable(
   'message',
@@ -64,19 +73,30 @@ export const messageTable = pgTable(
   (table) => [
     unique().on(table.conversationId, table.position),
     unique().on(table.senderId, table.clientId),
+    index('message_unread_index')
+      .on(table.conversationId)
+      .where(sql`${table.readAt} is null`),
   ],
 );
+export type MessageRow = typeof messageTable.$inferSelect;
 
-export const roomWantedTable = pgTable('room_wanted', {
-  id: idColumn(),
-  userId: profileReference().unique(),
-  areas: jsonb().$type<SearchArea[]>().notNull(),
-  budgetPcm: integer().notNull(),
-  moveIn: calendarDate().notNull(),
-  stayMonths: smallint(),
-  text: text().notNull(),
-  updatedAt: createdAtColumn(),
-});
+export const roomWantedTable = pgTable(
+  'room_wanted',
+  {
+    id: idColumn(),
+    userId: profileReference().unique(),
+    areas: jsonb().$type<SearchArea[]>().notNull(),
+    /** Each area's box, widened by its radius. */
+    reach: jsonb().$type<Bbox[]>().notNull(),
+    budgetPcm: integer().notNull(),
+    moveIn: calendarDate().notNull(),
+    stayMonths: smallint(),
+    text: text().notNull(),
+    updatedAt: createdAtColumn(),
+  },
+  (table) => [index().on(table.updatedAt, table.id)],
+);
+export type RoomWantedRow = typeof roomWantedTable.$inferSelect;
 
 export const noticeTable = pgTable(
   'notice',
