@@ -9,7 +9,7 @@ import {
 import { Body, Controller, Delete, Ip, Post } from '@nestjs/common';
 import { dbDeleteSession } from '../db/functions/sign-in.ts';
 import { Replies } from '../http/replies.ts';
-import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
 import { SignInService } from './sign-in.service.ts';
 import { CurrentViewer, Public, type Viewer } from './viewer.ts';
 
@@ -17,7 +17,7 @@ import { CurrentViewer, Public, type Viewer } from './viewer.ts';
 export class AuthController {
   constructor(
     private readonly signIn: SignInService,
-    private readonly realtime: RealtimeGateway,
+    private readonly realtime: RealtimeService,
   ) {}
 
   @Public()

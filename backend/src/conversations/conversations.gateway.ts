@@ -8,7 +8,7 @@ import {
 import { invalidInput } from '../api-error.ts';
 import { SessionsService } from '../auth/sessions.service.ts';
 import { toApiError } from '../http/to-api-error.ts';
-import type { UserSocket } from '../realtime/realtime.gateway.ts';
+import type { UserSocket } from '../realtime/user-socket.ts';
 import { ConversationsService } from './conversations.service.ts';
 
 @WebSocketGateway()

@@ -31,7 +31,7 @@ import { dbLockProfile } from '../db/functions/profiles.ts';
 import { dbFindRoomWantedAuthor } from '../db/functions/room-wanted.ts';
 import { inTransaction } from '../db/index.ts';
 import { RateLimiter } from '../rate-limiter.ts';
-import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
 import { toMessage } from './present-conversation.ts';
 import { refusal } from './refusals.ts';
 
@@ -60,7 +60,7 @@ export class ConversationsService {
   constructor(
     private readonly clock: Clock,
     private readonly limiter: RateLimiter,
-    private readonly realtime: RealtimeGateway,
+    private readonly realtime: RealtimeService,
   ) {}
 
   /** Sends a message about an ad, opening the conversation if there is none. Returns its id. */

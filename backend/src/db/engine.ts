@@ -3,7 +3,7 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 type Rows<Row> = { rows: Row[] };
 
-// An interface, since drizzle fills in `this['row']`.
+// eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only an interface has `this`
 interface RowsResult extends PgQueryResultHKT {
   type: Rows<this['row']>;
 }
@@ -19,6 +19,8 @@ export type Engine = {
     name: string;
     work: () => Promise<unknown>;
   }): Promise<boolean>;
+  /** A consistent copy of the whole database, taken while it is in use. */
+  dumpTo(path: string): Promise<void>;
   close(): Promise<void>;
 };
 

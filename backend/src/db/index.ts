@@ -26,11 +26,7 @@ function openEngine(env: Env): Promise<Engine> {
 
 /** Opens and migrates the one database of this process. */
 export async function openDatabase(env: Env): Promise<void> {
-  adoptEngine(await openEngine(env));
-}
-
-export function adoptEngine(opened: Engine): void {
-  engine = opened;
+  engine = await openEngine(env);
 }
 
 export async function closeDatabase(): Promise<void> {
@@ -86,6 +82,10 @@ export function withJobLock(job: {
   work: () => Promise<unknown>;
 }): Promise<boolean> {
   return getEngine().tryExclusively(job);
+}
+
+export function dumpDatabase(path: string): Promise<void> {
+  return getEngine().dumpTo(path);
 }
 
 /** For hot paths: builds a `.prepare(name)` query once rather than on every call. */

@@ -4,6 +4,7 @@ import pg from 'pg';
 import { logger } from '../logger.ts';
 import { OperatorError } from '../operator-error.ts';
 import { CASING, type Engine, MIGRATIONS_DIR } from './engine.ts';
+import { dumpPostgres } from './postgres-tools.ts';
 
 const CONNECT_TIMEOUT_MS = 5000;
 /** One connection listens; the rest publish. */
@@ -82,6 +83,18 @@ async function migrateInTurn(url: string): Promise<void> {
   }
 }
 
+export function hasPostgresTables(url: string): Promise<boolean> {
+  return withOwnConnection({
+    url,
+    async work(client) {
+      const { rows } = await client.query(
+        `select from pg_tables where schemaname in ('public', 'drizzle') limit 1`,
+      );
+      return rows.length > 0;
+    },
+  });
+}
+
 export async function openPostgres({
   url,
   poolSize,
@@ -116,6 +129,7 @@ export async function openPostgres({
           return true;
         },
       }),
+    dumpTo: (path) => dumpPostgres({ url, path }),
     close: () => pool.end(),
   };
 }

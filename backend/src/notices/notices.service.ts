@@ -8,7 +8,7 @@ import {
   type NoticeRow,
   type NoticeToggles,
 } from '../db/functions/notices.ts';
-import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
 
 export type { NewNotice };
 
@@ -47,7 +47,7 @@ function mergeRepeats(notices: NewNotice[]): NewNotice[] {
 export class NoticesService {
   constructor(
     private readonly clock: Clock,
-    private readonly realtime: RealtimeGateway,
+    private readonly realtime: RealtimeService,
   ) {}
 
   /** Stores the notices that their users want, adding to any not yet shown, and tells connected apps. */

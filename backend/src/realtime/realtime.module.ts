@@ -1,6 +1,10 @@
 import { Global, Module } from '@nestjs/common';
 import { RealtimeGateway } from './realtime.gateway.ts';
+import { RealtimeService } from './realtime.service.ts';
 
 @Global()
-@Module({ providers: [RealtimeGateway], exports: [RealtimeGateway] })
+@Module({
+  providers: [RealtimeGateway, RealtimeService],
+  exports: [RealtimeService],
+})
 export class RealtimeModule {}

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { PhotosModule } from '../photos/photos.module.ts';
+import { SupportController } from './support.controller.ts';
 
-@Module({})
+@Module({ imports: [PhotosModule], controllers: [SupportController] })
 export class SupportModule {}

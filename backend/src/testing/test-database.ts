@@ -13,11 +13,12 @@ export async function createTestDatabase(): Promise<TestDatabase | undefined> {
   const url = new URL(serverUrl);
   url.pathname = name;
 
-  const run = (statement: string) =>
-    withOwnConnection({
-      url: serverUrl,
-      work: async (client) => void (await client.query(statement)),
+  async function run(statement: string): Promise<void> {
+    await withOwnConnection({
+      url: String(serverUrl),
+      work: (client) => client.query(statement),
     });
+  }
   await run(`create database ${name} template template0 encoding 'UTF8'`);
   return {
     url: url.href,
