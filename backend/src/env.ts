@@ -12,12 +12,18 @@ const BUNDLED_WEB_DIR = fileURLToPath(
 const PRODUCTION_REQUESTS_PER_MINUTE = 6000;
 const LOCAL_SAMPLE_ADS = 5000;
 
-function countSchema({ min = 0, max }: { min?: number; max: number }) {
+function countSchema({
+  min = 0,
+  max,
+}: {
+  min?: number;
+  max: number;
+}): z.ZodType<number> {
   const problem = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(problem).int().min(min).max(max);
 }
 
-function listSchema<Item>(item: z.ZodType<Item, string>) {
+function listSchema<Item>(item: z.ZodType<Item, string>): z.ZodType<Item[]> {
   return z
     .string()
     .transform((text) => text.split(',').map((part) => part.trim()))

@@ -10,6 +10,7 @@ import type { FastifyRequest } from 'fastify';
 export type Viewer = { id: string; sessionId: string; isPremium: boolean };
 
 declare module 'fastify' {
+  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only interfaces merge
   interface FastifyRequest {
     viewer: Viewer | null;
   }

@@ -56,7 +56,8 @@ function explainOutage(causes: Failure[]): ApiError | undefined {
 }
 
 /** What the framework refuses before a route runs. Its own wording can echo the request. */
-function explainRefusal({ status, statusCode, message }: Failure = {}) {
+function explainRefusal({ status, statusCode, message }: Failure = {}):
+  ApiError | undefined {
   const refusal = Number(statusCode ?? status);
   if (!(refusal >= 400 && refusal < 500)) return undefined;
   if (refusal === 404) return notFound();

@@ -1,3 +1,4 @@
+import { ApiError } from '../api-error.ts';
 import { inTransaction } from '../db/index.ts';
 import type { ImageStore } from './image-store.ts';
 
@@ -14,10 +15,12 @@ export async function replaceImage({
   swapKey: (key: string | null) => Promise<string | null>;
 }): Promise<void> {
   const key = upload ? (await images.save(upload)).imageKey : null;
-  let leftOver = key;
   try {
-    leftOver = await inTransaction(() => swapKey(key));
-  } finally {
-    if (leftOver) await images.remove([leftOver]);
+    const replaced = await inTransaction(() => swapKey(key));
+    if (replaced) await images.remove([replaced]);
+  } catch (error) {
+    // After any failure but a refusal, the key may have been committed.
+    if (key && error instanceof ApiError) await images.remove([key]);
+    throw error;
   }
 }
