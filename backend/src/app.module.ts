@@ -3,6 +3,7 @@ import { AdsModule } from './ads/ads.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BasemapModule } from './basemap/basemap.module.ts';
 import { ConversationsModule } from './conversations/conversations.module.ts';
+import { DeletionModule } from './deletion/deletion.module.ts';
 import { NoticesModule } from './notices/notices.module.ts';
 import { PhotosModule } from './photos/photos.module.ts';
 import { PlacesModule } from './places/places.module.ts';
@@ -11,6 +12,7 @@ import { PurchasesModule } from './purchases/purchases.module.ts';
 import { RealtimeModule } from './realtime/realtime.module.ts';
 import { SamplesModule } from './samples/samples.module.ts';
 import { SearchModule } from './search/search.module.ts';
+import { RoomWantedModule } from './room-wanted/room-wanted.module.ts';
 import { SupportModule } from './support/support.module.ts';
 
 @Module({
@@ -27,7 +29,9 @@ import { SupportModule } from './support/support.module.ts';
     SearchModule,
     ConversationsModule,
     PurchasesModule,
+    RoomWantedModule,
     SupportModule,
+    DeletionModule,
   ],
 })
 export class AppModule {}
