@@ -1,4 +1,4 @@
-# Untested: no container engine has built this file. See docs/deploying.md.
+# Untested: no container engine has built this file.
 
 FROM node:24-bookworm-slim AS build
 WORKDIR /source
