@@ -29,6 +29,7 @@ import {
   useMarksStore,
 } from '../stores/marks';
 import { showToast } from '../utils/toast';
+import { prefetchAd } from './ads';
 import { api, toApiProblem } from './client';
 import { queryClient } from './query-client';
 import { refreshAfterHiding } from './search';
@@ -59,6 +60,7 @@ async function sendMarks(adId: string): Promise<void> {
     }
     failure = undefined;
     confirmMark({ adId, mark });
+    if (mark === 'saved') void prefetchAd(adId);
     const isHidden = mark === 'hidden';
     if (isHidden !== wasHidden) refreshAfterHiding({ adId, isHidden });
   }

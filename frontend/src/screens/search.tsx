@@ -2,6 +2,7 @@ import type { AdCard } from '@flatshare/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect } from 'react';
 import { SearchMap } from '../components/map/search-map';
+import { offerLink } from '../components/offer-link';
 import { FilterBar } from '../components/search/filter-bar';
 import { ResultsBar } from '../components/search/results-bar';
 import { ResultsList } from '../components/search/results-list';
@@ -11,7 +12,6 @@ import { describeWhere } from '../components/search/search-text';
 import { useSearchLink } from '../components/search/use-search-link';
 import { WhereButton } from '../components/search/where-button';
 import { IconAction, Screen, TopBar } from '../components/ui';
-import { shareLink } from '../device/share-link';
 import { t } from '../locales';
 import type { ScreenProps } from '../route-params';
 import { recordSearch } from '../stores/recents';
@@ -45,7 +45,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
 
   function share(): void {
     const query = toLinkQuery(toLinkParams({ criteria, sort, view }));
-    void shareLink({
+    void offerLink({
       title: t('search.shareTitle', { place }),
       path: `/search?${query}`,
     });

@@ -19,7 +19,7 @@ export function useSearchLink({
     const linkedQuery = toLinkQuery(params ?? {});
     if (!params || ['', writtenQuery.current].includes(linkedQuery)) return;
     const linked = parseLinkParams(params);
-    if (!linked) showToast({ message: t('search.badLink') });
+    if (!linked) showToast({ message: t('search.link.damaged') });
     useSearchStore.getState().startSearch(linked ?? { criteria: {} });
   }, [params]);
 

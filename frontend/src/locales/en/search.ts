@@ -9,7 +9,11 @@ export const search = {
   uncounted: 'Ads',
   end: { one: "That's the only ad.", other: "That's all %{total} ads." },
   moreFailed: "We couldn't load more ads.",
-  badLink: 'That link is damaged, so here is the whole UK.',
+  link: {
+    copied: 'Link copied.',
+    failed: "We couldn't share that link.",
+    damaged: 'That link is damaged, so here is the whole UK.',
+  },
 
   where: {
     anywhere: 'Anywhere in the UK',
