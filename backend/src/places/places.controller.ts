@@ -3,10 +3,13 @@ import {
   type PlaceSuggestions,
   POSTCODE_NOT_FOUND_MESSAGE,
   type PostcodeLocation,
+  postcodeLocationSchema,
   postcodeParamsSchema,
+  placeSuggestionsSchema,
 } from '@flatshare/contract';
 import { Controller, Get, Param, Query } from '@nestjs/common';
 import { ApiError } from '../api-error.ts';
+import { Replies } from '../http/replies.ts';
 import { PlacesService } from './places.service.ts';
 
 @Controller()
@@ -14,6 +17,7 @@ export class PlacesController {
   constructor(private readonly places: PlacesService) {}
 
   @Get('postcodes/:postcode')
+  @Replies({ schema: postcodeLocationSchema })
   findPostcode(
     @Param({ schema: postcodeParamsSchema }) { postcode }: { postcode: string },
   ): PostcodeLocation {
@@ -27,6 +31,7 @@ export class PlacesController {
   }
 
   @Get('places')
+  @Replies({ schema: placeSuggestionsSchema })
   suggestPlaces(
     @Query({ schema: placeQuerySchema }) { q }: { q: string },
   ): PlaceSuggestions {

@@ -1,28 +1,41 @@
-import { nationSchema, type Nation, type Point } from '@flatshare/contract';
+import { nationSchema } from '@flatshare/contract';
 import { findCommonest, splitRows } from '../tables/assemble-postcodes.ts';
 import { PointIndex } from '../tables/point-index.ts';
-import { KEYS_PER_SECTOR, keyToDistrict } from '../tables/postcode-key.ts';
+import { KEYS_PER_SECTOR, keyToPostcode } from '../tables/postcode-key.ts';
 import type { PostcodePoints } from '../tables/records.ts';
+import { BORDER_MARKERS } from './read-facts.ts';
+import type { WofPlace } from './read-whos-on-first.ts';
 
-/** Every other district lies in one nation. */
-const BORDER_DISTRICTS = new Set(
-  'CH1 CH4 DG16 GL16 HR3 HR5 LD7 LD8 LL14 NP7 NP16 NP25 SY5 SY7 SY9 SY10 SY13 SY14 SY15 SY21 SY22 TD5 TD9 TD12 TD15'.split(
-    ' ',
-  ),
+/** Every other sector lies in one nation. */
+const BORDER_SECTORS = new Set(
+  `CH1 4, CH1 6, CH4 8, CH4 9, DG16 5, GL16 8, HR3 5, HR3 6, HR5 3, LD7 1, LD8 2,
+  LL14 5, NP7 8, NP16 7, NP25 3, NP25 4, NP25 5, SY5 0, SY5 9, SY7 8, SY9 5,
+  SY10 7, SY10 9, SY13 2, SY13 3, SY13 4, SY14 7, SY15 6, SY21 8, SY22 6, TD5 8,
+  TD9 0, TD12 4, TD15 1`.split(/,\s+/),
 );
+const MARKER_REACH_MILES = 0.6;
 const VOTES_PER_SECTOR = 5;
-
-export type NationMarker = Point & { nation: Nation };
 
 /** The bundled postcodes come without nations, so each takes that of the places around it. */
 export function assignNations({
   points: { keys, lats, lngs, nations },
-  markers,
+  wofPlaces,
 }: {
   points: PostcodePoints;
-  markers: NationMarker[];
+  wofPlaces: WofPlace[];
 }): void {
-  const index = new PointIndex(markers);
+  const markers = new PointIndex(BORDER_MARKERS);
+  const index = new PointIndex([
+    ...BORDER_MARKERS,
+    ...wofPlaces.flatMap(({ lat, lng, nation }) => {
+      // The middle of a parish says less about the border than a marker beside it does.
+      const [marker] = markers.findNearest({
+        point: { lat, lng },
+        withinMiles: MARKER_REACH_MILES,
+      });
+      return nation && !marker ? { lat, lng, nation } : [];
+    }),
+  ]);
   function findNation(row: number): number {
     const point = { lat: lats[row]!, lng: lngs[row]! };
     return nationSchema.options.indexOf(
@@ -31,7 +44,7 @@ export function assignNations({
   }
 
   for (const { start, end } of splitRows(keys, KEYS_PER_SECTOR)) {
-    if (BORDER_DISTRICTS.has(keyToDistrict(keys[start]!))) {
+    if (BORDER_SECTORS.has(keyToPostcode(keys[start]!).slice(0, -2))) {
       for (let row = start; row < end; row++) nations[row] = findNation(row);
       continue;
     }

@@ -94,7 +94,7 @@ export async function buildTables(): Promise<void> {
   const areaPlaces = areas.map(({ place }) => place);
 
   const points = readPostcodes();
-  assignNations({ points, markers: areaPlaces });
+  assignNations({ points, wofPlaces });
   const named = assemblePostcodes({ points, places: areaPlaces });
   fitAreasToPostcodes({ areas, postcodes: named });
 

@@ -31,6 +31,7 @@ export type Area = Point & {
 
 export const GREATER_LONDON = 'Greater London';
 
+const IMPORTANCE_OF_A_TOWN = 0.25;
 const SAME_PLACE_MILES = 2.5;
 const SMALLEST_TOWN_WITH_PARTS = 15_000;
 
@@ -146,8 +147,8 @@ export function gatherAreas(wofPlaces: WofPlace[]): Area[] {
   const findWhereabouts = createWhereaboutsFinder(wofPlaces);
   const register = new AreaRegister();
 
-  function enter(listing: Listing): Area {
-    const known = register.find(listing.name, listing);
+  function enter(listing: Listing, reach = 1): Area {
+    const known = register.find(listing.name, listing, reach);
     if (known) {
       known.importance = Math.max(known.importance, listing.importance ?? 0);
       known.population ||= listing.population ?? 0;
@@ -200,12 +201,24 @@ export function gatherAreas(wofPlaces: WofPlace[]): Area[] {
     if (type !== 'locality' && type !== 'neighbourhood') continue;
     const listing = correct({ name, lat, lng, nation, importance });
     if (!listing) continue;
-    const area = enter(listing);
+    // A town's point here is often the middle of its district, miles from the town.
+    const isTown = type === 'locality' && importance >= IMPORTANCE_OF_A_TOWN;
+    const area = enter(listing, isTown ? 6 : type === 'locality' ? 1.6 : 1);
     if (type !== 'neighbourhood') continue;
     partsOfTowns.add(area);
     if (parents.locality && !townNames.has(area)) {
       townNames.set(area, parents.locality.name);
     }
+  }
+
+  for (const area of register.areas) {
+    // GeoNames lacks some towns, such as Beeston. Their importance hints at their size.
+    if (area.importance < IMPORTANCE_OF_A_TOWN || partsOfTowns.has(area))
+      continue;
+    area.population ||= Math.round(
+      Math.min(30_000, 10 ** (2.7 + 4 * area.importance)),
+    );
+    area.isSettled = true;
   }
 
   const towns = new PointIndex(
@@ -220,12 +233,14 @@ export function gatherAreas(wofPlaces: WofPlace[]): Area[] {
     if (area.county === GREATER_LONDON) return london;
 
     function canHold(town: Area): boolean {
+      if (area.population >= SMALLEST_TOWN_WITH_PARTS && !town.cityMiles)
+        return false;
       return (
         town.population >=
         Math.max(SMALLEST_TOWN_WITH_PARTS, 3 * area.population)
       );
     }
-    const named = register.find(townNames.get(area) ?? '', area, 1.7);
+    const named = register.find(townNames.get(area) ?? '', area, 2);
     if (named && named !== london && canHold(named)) return named;
     if (area.isSettled && area.population > 8000 && !partsOfTowns.has(area)) {
       return undefined;

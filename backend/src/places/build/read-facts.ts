@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { Bbox } from '@flatshare/contract';
+import { type Bbox, nationSchema } from '@flatshare/contract';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
@@ -78,6 +78,12 @@ export const BT_DISTRICTS = readFacts('bt-districts', {
   areaName: text,
   ...point,
   miles: number,
+});
+
+/** Villages and streets on each side of the borders. */
+export const BORDER_MARKERS = readFacts('border-markers', {
+  nation: nationSchema,
+  ...point,
 });
 
 export const MORE_STATIONS = readFacts('stations', {
