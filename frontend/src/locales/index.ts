@@ -8,9 +8,14 @@ import { filters } from './en/filters';
 import { home } from './en/home';
 import { labels } from './en/labels';
 import { map } from './en/map';
+import { messages } from './en/messages';
 import { myAds } from './en/my-ads';
+import { roomWanted } from './en/room-wanted';
 import { saved } from './en/saved';
 import { search } from './en/search';
+import { sources } from './en/sources';
+import { support } from './en/support';
+import { upgrade } from './en/upgrade';
 import { welcome } from './en/welcome';
 
 const en = {
@@ -23,9 +28,14 @@ const en = {
   home,
   labels,
   map,
+  messages,
   myAds,
+  roomWanted,
   saved,
   search,
+  sources,
+  support,
+  upgrade,
   welcome,
 };
 

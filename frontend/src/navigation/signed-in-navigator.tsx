@@ -1,26 +1,36 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
-import { useMarksSync } from '../fetch/marks';
-import { useDraftSync } from '../fetch/draft-sync';
+import { type ReactNode, useState } from 'react';
 import type { StackParams } from '../route-params';
 import { AdScreen } from '../screens/ad';
 import { AdEditorScreen } from '../screens/ad-editor';
+import { DataSourcesScreen } from '../screens/data-sources';
+import { EditProfileScreen } from '../screens/edit-profile';
+import { FeedbackScreen } from '../screens/feedback';
 import { FiltersScreen } from '../screens/filters';
 import { GalleryScreen } from '../screens/gallery';
 import { PlacePickerScreen } from '../screens/place-picker';
+import { ReportScreen } from '../screens/report';
+import { RoomWantedScreen } from '../screens/room-wanted';
+import { RoomsWantedScreen } from '../screens/rooms-wanted';
 import { SearchScreen } from '../screens/search';
+import { ThreadScreen } from '../screens/thread';
+import { UpgradeScreen } from '../screens/upgrade';
 import { toNavigationTheme, useAppTheme } from '../styles';
 import { linking } from './linking';
 import { TabNavigator } from './tab-navigator';
+import { navigationRef, useBackgroundWork } from './use-background-work';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function SignedInNavigator(): ReactNode {
-  useDraftSync();
-  useMarksSync();
+  const [canNavigate, setCanNavigate] = useState(false);
+  useBackgroundWork({ canNavigate });
+
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setCanNavigate(true)}
       linking={linking}
       theme={toNavigationTheme(useAppTheme())}
       documentTitle={{ enabled: false }}
@@ -35,6 +45,14 @@ export function SignedInNavigator(): ReactNode {
           component={FiltersScreen}
           options={{ animation: 'slide_from_bottom' }}
         />
+        <Stack.Screen name="Thread" component={ThreadScreen} />
+        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Feedback" component={FeedbackScreen} />
+        <Stack.Screen name="RoomWanted" component={RoomWantedScreen} />
+        <Stack.Screen name="RoomsWanted" component={RoomsWantedScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="DataSources" component={DataSourcesScreen} />
         <Stack.Group screenOptions={{ animation: 'fade' }}>
           <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
           <Stack.Screen name="Gallery" component={GalleryScreen} />

@@ -69,6 +69,7 @@ export function Callout({
 
 const styles = StyleSheet.create({
   tag: {
+    maxWidth: '100%',
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',

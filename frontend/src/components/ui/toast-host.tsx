@@ -30,6 +30,7 @@ function Snackbar({
     >
       <Text
         variant="bodyMedium"
+        numberOfLines={4}
         style={[styles.message, { color: colors.inverseOnSurface }]}
       >
         {message}

@@ -1,5 +1,43 @@
 export const account = {
+  title: 'Account',
+  editProfile: 'Edit profile',
+  profileSaved: 'Your profile has been saved.',
+  premium: 'Premium',
+  upgrade: 'Upgrade to Premium',
+  upgradeDetail: 'Early contact with new ads, and a boost for yours',
+  roomWantedDetail: 'Tell advertisers what you are looking for',
+  notifications: {
+    title: 'Notifications',
+    hint: 'They arrive while the app is running, and catch up when you open it.',
+    messages: 'New messages',
+    savedSearches: 'Matches for saved searches',
+    staleAds: 'Ads that are going stale',
+    denied:
+      'Notifications are off in your settings, so these show only inside the app.',
+  },
+  openSettings: 'Settings',
+  more: 'Privacy and support',
+  location: {
+    title: 'Location',
+    undetermined: 'Used only when you tap “Use my location”',
+    granted: 'Allowed, and used only when you ask',
+    denied: 'Not allowed. Tap to try again',
+    blocked: 'Not allowed. Tap to try again',
+    allowed: 'Location is allowed.',
+    stillDenied: 'Allow location in your settings to use it here.',
+  },
   signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your saved ads and messages stay in your account.',
+  deletion: {
+    request: 'Request data deletion',
+    title: 'Delete your data?',
+    message:
+      'Your ads and profile are hidden at once and you are signed out. Everything is erased within 30 days. This cannot be undone.',
+    confirm: 'Delete my data',
+    requested: 'Your data will be erased within 30 days.',
+  },
+  version: 'Version %{version}',
   profile: {
     displayName: 'Display name',
     about: 'About me',

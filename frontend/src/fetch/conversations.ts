@@ -1,0 +1,115 @@
+import type {
+  Conversation,
+  InboxPage,
+  NewConversation,
+} from '@flatshare/contract';
+import {
+  type InfiniteData,
+  infiniteQueryOptions,
+  skipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { api } from './client';
+import { queryClient } from './query-client';
+
+export const conversationKeys = {
+  all: ['conversations'],
+  inbox: ['conversations', 'inbox'],
+  one: (id: string) => ['conversations', 'one', id],
+  byAd: (adId: string | undefined) => ['conversations', 'by-ad', adId],
+  messages: (id: string) => ['conversations', 'messages', id],
+};
+
+const inboxQuery = infiniteQueryOptions({
+  queryKey: conversationKeys.inbox,
+  queryFn: async ({ pageParam: cursor }) =>
+    (await api.get<InboxPage>('conversations', { params: { cursor } })).data,
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: ({ nextCursor }) => nextCursor,
+});
+
+export function useInbox(): UseInfiniteQueryResult<InfiniteData<InboxPage>> {
+  return useInfiniteQuery(inboxQuery);
+}
+
+export function useUnreadTotal(): number {
+  return useInbox().data?.pages[0]?.unreadTotal ?? 0;
+}
+
+export function getLatestConversations(): Conversation[] | undefined {
+  return queryClient.getQueryData(inboxQuery.queryKey)?.pages[0]?.conversations;
+}
+
+/** Starts again even if a first load is under way, as that may predate the change. */
+export async function refetchAfresh(
+  queryKey: readonly unknown[],
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+export function useConversation(id: string): UseQueryResult<Conversation> {
+  return useQuery({
+    queryKey: conversationKeys.one(id),
+    queryFn: async () =>
+      (await api.get<Conversation>(`conversations/${encodeURIComponent(id)}`))
+        .data,
+    // The inbox's copy fills the header at once, and is all there is offline.
+    placeholderData: () =>
+      getLatestConversations()?.find((listed) => listed.id === id),
+  });
+}
+
+/** The viewer's conversation as a seeker about this ad, if there is one. */
+export function useConversationAbout(
+  adId: string | undefined,
+): UseQueryResult<Conversation | null> {
+  return useQuery({
+    queryKey: conversationKeys.byAd(adId),
+    queryFn: adId
+      ? async () =>
+          (
+            await api.get<{ conversation: Conversation | null }>(
+              `conversations/by-ad/${encodeURIComponent(adId)}`,
+            )
+          ).data.conversation
+      : skipToken,
+  });
+}
+
+export async function startConversation(
+  opening: NewConversation,
+): Promise<Conversation> {
+  const { data } = await api.post<Conversation>('conversations', opening);
+  void refetchAfresh(conversationKeys.all);
+  return data;
+}
+
+export async function setBlocked({
+  conversationId,
+  blocked,
+}: {
+  conversationId: string;
+  blocked: boolean;
+}): Promise<void> {
+  const { data } = await api.put<Conversation>(
+    `conversations/${conversationId}/block`,
+    { blocked },
+  );
+  queryClient.setQueryData(conversationKeys.one(conversationId), data);
+  void refetchAfresh(conversationKeys.inbox);
+}
+
+export async function markRead({
+  conversationId,
+  position,
+}: {
+  conversationId: string;
+  position: number;
+}): Promise<void> {
+  await api.put(`conversations/${conversationId}/read`, { position });
+  await refetchAfresh(conversationKeys.inbox);
+}
