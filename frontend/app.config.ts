@@ -105,7 +105,6 @@ export default withRequiredSettings({
     // Libraries ask for these, and the app uses none of them.
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
       'RECEIVE_BOOT_COMPLETED',
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
@@ -127,6 +126,7 @@ export default withRequiredSettings({
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
+        locationFullAccuracyPermission: false,
       },
     ],
     [

@@ -22,7 +22,7 @@ export type StackParams = {
   Filters: undefined;
   Ad: { adId: string };
   Gallery: { adId: string; index?: number };
-  AdEditor: { adId?: string; step?: number } | undefined;
+  AdEditor: { adId?: string } | undefined;
   Thread: { conversationId: string } | { adId: string; roomWantedId?: string };
   Upgrade: undefined;
   Report: { adId: string };

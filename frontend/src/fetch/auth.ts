@@ -3,6 +3,7 @@ import type {
   TokenReply,
   TokenRequest,
 } from '@flatshare/contract';
+import { eraseDraftsOf } from '../stores/drafts';
 import { beginSession, endSession } from '../stores/session';
 import { api } from './client';
 
@@ -25,7 +26,8 @@ export async function signOut(): Promise<void> {
   await endSession();
 }
 
-export async function requestDeletion(): Promise<void> {
+export async function requestDeletion(profileId: string): Promise<void> {
   await api.post('deletion-request');
+  await eraseDraftsOf(profileId);
   await endSession();
 }

@@ -25,7 +25,7 @@ export const linking: LinkingOptions<StackParams> = {
       Ad: 'ads/:adId',
       Gallery: { path: 'ads/:adId/photos', parse: { index: Number } },
       Report: 'ads/:adId/report',
-      AdEditor: { path: 'post/:adId?', parse: { step: Number } },
+      AdEditor: 'post/:adId?',
       Thread: 'thread/:conversationId?',
       Upgrade: 'upgrade',
       Feedback: 'feedback',

@@ -22,7 +22,6 @@ import { APP_VERSION } from '../fetch/support';
 import { t } from '../locales';
 import type { TabProps } from '../route-params';
 import { useIsOffline } from '../stores/connection';
-import { eraseDraftsOf } from '../stores/drafts';
 import { space, useAppTheme } from '../styles';
 import { showToast } from '../utils/toast';
 
@@ -35,11 +34,8 @@ function LeavingRows({
 }): ReactNode {
   const isOffline = useIsOffline();
   const deletion = useMutation({
-    mutationFn: async () => {
-      await requestDeletion();
-      showToast({ message: t('account.deletion.requested') });
-      await eraseDraftsOf(profileId);
-    },
+    mutationFn: requestDeletion,
+    onSuccess: () => showToast({ message: t('account.deletion.requested') }),
     onError: showProblem,
   });
 
@@ -59,7 +55,7 @@ function LeavingRows({
       confirmLabel: t('account.deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deletion.mutate(profileId);
   }
 
   return (
