@@ -19,6 +19,7 @@ import type {
   PostcodeLocation,
   ResultsPage,
 } from '@flatshare/contract';
+import { zipSync } from 'fflate';
 import { findFreePort } from '../scripts/lib/free-port.js';
 import {
   readMailedCode,
@@ -186,17 +187,19 @@ for (const [source, installCommand] of Object.entries(INSTALLERS)) {
           body: 'Please add a filter for pianos.',
         });
       });
-      const listing = await runIn(home, [command, 'staff', 'feedback']);
+      const listing = await runIn(home, [command, 'staff', 'list']);
       assert.match(listing, /writer@example\.com/);
       assert.match(listing, /filter for pianos/);
     });
 
     it('imports postcodes', async () => {
+      const directory =
+        'pcds,doterm,lat,long,ctry\nBT7 1NN,,54.5844,-5.934,N92000002\n';
       writeFileSync(
-        path.join(home, 'directory.csv'),
-        'pcds,doterm,lat,long,ctry\nBT7 1NN,,54.5844,-5.934,N92000002\n',
+        path.join(home, 'directory.zip'),
+        zipSync({ 'Data/ONSPD.csv': Buffer.from(directory) }),
       );
-      await runIn(home, [command, 'places:import', 'directory.csv']);
+      await runIn(home, [command, 'places:import', 'directory.zip']);
       await whileServing(async (url) => {
         const { call } = await apiAt(url).signUp();
         const found = await call<PostcodeLocation>('GET', 'postcodes/BT71NN');

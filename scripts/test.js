@@ -1,7 +1,15 @@
-import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findBrowser, NO_BROWSER_ADVICE } from './lib/browser.js';
 import { fromRoot } from './lib/paths.js';
+import { createPostgresCluster, findPostgres } from './lib/postgres-cluster.js';
 import { run, runScript, ScriptError, STOP_SIGNAL } from './lib/processes.js';
 import { formatElapsed } from './lib/progress.js';
 import { build, buildServer, install } from './lib/steps.js';
@@ -37,6 +45,21 @@ const wantedNames = process.argv
   .filter((argument) => argument !== '--all');
 const mustRunAll = process.argv.includes('--all');
 
+async function providePostgres() {
+  if (process.env.TEST_DATABASE_URL) return;
+  const folder = mkdtempSync(path.join(tmpdir(), 'flatshare-postgres-'));
+  const cluster = await createPostgresCluster({
+    folder,
+    settings: { fsync: 'off', max_connections: '300' },
+  });
+  cluster.start();
+  process.on('exit', () => {
+    cluster.stop('immediate');
+    rmSync(folder, { recursive: true, force: true });
+  });
+  process.env.TEST_DATABASE_URL = cluster.urlOf('postgres');
+}
+
 /** @type {Stage[]} */
 const STAGES = [
   { name: 'format', title: 'Formatting', command: 'pnpm format:check' },
@@ -63,7 +86,11 @@ const STAGES = [
     ...BACKEND,
     name: 'postgres',
     title: 'Backend tests on PostgreSQL',
-    obstacle: !process.env.TEST_DATABASE_URL && 'TEST_DATABASE_URL is not set',
+    prepare: () => buildServer().then(providePostgres),
+    obstacle:
+      !process.env.TEST_DATABASE_URL &&
+      !findPostgres() &&
+      'PostgreSQL is not installed, and TEST_DATABASE_URL is not set',
   },
   {
     ...JEST,
