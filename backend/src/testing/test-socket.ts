@@ -1,0 +1,50 @@
+import type {
+  ClientEvents,
+  OutgoingMessage,
+  SendResult,
+  ServerEvents,
+} from '@flatshare/contract';
+import { io, type Socket } from 'socket.io-client';
+import { SOCKET_PATH } from '../realtime/socket-adapter.ts';
+
+export type TestSocket = Socket<ServerEvents, ClientEvents>;
+
+/** Rejects with the server's refusal. The socket ends when the server closes. */
+export function connectSocket({
+  url,
+  token,
+}: {
+  url: string;
+  token: unknown;
+}): Promise<TestSocket> {
+  const socket: TestSocket = io(url, {
+    path: SOCKET_PATH,
+    transports: ['websocket'],
+    auth: { token },
+    reconnection: false,
+    forceNew: true,
+  });
+  return new Promise((resolve, reject) => {
+    socket.once('connect', () => resolve(socket));
+    socket.once('connect_error', (error) => {
+      socket.close();
+      reject(error);
+    });
+  });
+}
+
+/** Call it before the action that causes the event. */
+export function nextEvent(
+  socket: TestSocket,
+  event: keyof ServerEvents | 'disconnect',
+): Promise<unknown> {
+  return new Promise((resolve) => (socket as Socket).once(event, resolve));
+}
+
+/** Takes anything, so that tests can send what the contract forbids. */
+export function sendOverSocket(
+  socket: TestSocket,
+  message: unknown,
+): Promise<SendResult> {
+  return socket.emitWithAck('message.send', message as OutgoingMessage);
+}
