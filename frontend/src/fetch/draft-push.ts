@@ -39,7 +39,7 @@ export function toSyncFailure(error: unknown): SyncFailure {
     status >= 500 ||
     status === 429 ||
     code === 'stale_photos';
-  return { message, fields, isTemporary };
+  return { code, message, fields, isTemporary };
 }
 
 export async function checkPostcode(id: string): Promise<void> {

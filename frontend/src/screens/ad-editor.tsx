@@ -22,7 +22,11 @@ import {
   useDraft,
   useDraftActivityStore,
 } from '../stores/drafts';
-import { hasWorkOnlyOnPhone, isEditOfPublishedAd } from '../utils/draft';
+import {
+  hasWorkOnlyOnPhone,
+  isBlankDraft,
+  isEditOfPublishedAd,
+} from '../utils/draft';
 import { showToast } from '../utils/toast';
 
 type AdKey = { id: string; ownerId: string };
@@ -62,12 +66,20 @@ function DraftOpener({ id, ownerId }: AdKey): ReactNode {
   );
 }
 
+/** However the editor is left, the work is already on the phone. This only says so. */
 function leaveDraft(key: AdKey): void {
   const draft = findDraft(key);
-  if (!draft || draft.hold || !isEditOfPublishedAd(draft)) return;
-  if (hasWorkOnlyOnPhone(draft))
-    showToast({ message: t('editor.changesKept') });
-  else removeDraft(draft.id);
+  if (!draft || draft.hold || isBlankDraft(draft)) return;
+  const hasWork = hasWorkOnlyOnPhone(draft);
+  if (isEditOfPublishedAd(draft)) {
+    return hasWork
+      ? showToast({ message: t('editor.changesKept') })
+      : removeDraft(draft.id);
+  }
+  const isWaiting = hasWork && useConnectionStore.getState().isOffline;
+  showToast({
+    message: t(isWaiting ? 'editor.draftSavedOffline' : 'editor.draftSaved'),
+  });
 }
 
 function OpenDraft({

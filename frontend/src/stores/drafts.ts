@@ -17,6 +17,7 @@ import {
 import { onSignOut } from './session';
 
 export type SyncFailure = {
+  code?: string;
   message: string;
   /** False where the same request would be refused again. */
   isTemporary: boolean;

@@ -10,7 +10,6 @@ import {
 import { type HostInstance, Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
-import { commitDraft, syncDraft } from '../../fetch/draft-sync';
 import { t } from '../../locales';
 import { useIsOffline } from '../../stores/connection';
 import {
@@ -26,25 +25,18 @@ import {
   isBlankDraft,
   isEditOfPublishedAd,
 } from '../../utils/draft';
-import { showToast } from '../../utils/toast';
-import {
-  Callout,
-  FieldMessage,
-  PrimaryButton,
-  Screen,
-  SecondaryButton,
-  TextButton,
-  TopBar,
-} from '../ui';
+import { Callout, Screen, TextButton, TopBar } from '../ui';
 import { AdPreview } from './ad-preview';
 import { DetailsStep } from './details-step';
 import { type Editor, EditorContext } from './editor-context';
+import { CommitFooter, NextFooter } from './editor-footer';
 import { GapsSheet } from './gaps-sheet';
 import { PhotosStep } from './photos-step';
 import { RentStep } from './rent-step';
 import { StepProgress } from './step-progress';
 import { SyncStatus } from './sync-status';
 import { TypeStep } from './type-step';
+import { useCommit } from './use-commit';
 import { useGaps } from './use-gaps';
 import { usePostcodeCheck, WhereStep } from './where-step';
 
@@ -95,15 +87,12 @@ export function DraftEditor({
   const [wanted, setWanted] = useState<Editor['wanted']>(null);
   const [isListingGaps, setIsListingGaps] = useState(false);
   const [isPreviewing, setIsPreviewing] = useState(false);
-  const [isCommitting, setIsCommitting] = useState(false);
   const scrollView = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const questions = useRef<HostInstance>(null);
 
   const isPublished = isEditOfPublishedAd(draft);
   const previousStep = AD_STEPS[AD_STEPS.indexOf(step) - 1];
   const nextStep = AD_STEPS[AD_STEPS.indexOf(step) + 1];
-
-  usePreventRemove(isPreviewing && !isCommitting, () => setIsPreviewing(false));
 
   const scrollTo = useCallback((question: HostInstance) => {
     if (!questions.current) return;
@@ -133,51 +122,24 @@ export function DraftEditor({
     jumpTo(gap);
   }
 
-  function showGaps(): void {
-    gaps.reveal(AD_STEPS);
-    setIsListingGaps(true);
-  }
+  const commit = useCommit({
+    draft,
+    onDone,
+    hasGaps: gaps.all.length > 0,
+    onGaps: () => {
+      gaps.reveal(AD_STEPS);
+      setIsListingGaps(true);
+    },
+  });
 
-  async function commit(): Promise<void> {
-    Keyboard.dismiss();
-    if (gaps.all.length > 0) return showGaps();
-    setIsListingGaps(false);
-    setIsCommitting(true);
-    const outcome = await commitDraft(id);
-    if (outcome === 'done') {
-      showToast({
-        message: t(isPublished ? 'editor.changesSaved' : 'editor.published'),
-      });
-      return onDone();
-    }
-    setIsCommitting(false);
-    if (outcome === 'stopped' || outcome.fields) showGaps();
-    if (outcome !== 'stopped') showToast({ message: outcome.message });
-  }
-
-  function saveDraft(): void {
-    if (!isOffline) void syncDraft(id);
-    showToast({
-      message: t(isOffline ? 'editor.draftSavedOffline' : 'editor.draftSaved'),
-    });
-    onDone();
-  }
-
-  const commitButton = (
-    <PrimaryButton
-      label={t(isPublished ? 'editor.saveChanges' : 'editor.publish')}
-      isBusy={isCommitting}
-      isDisabled={isOffline}
-      onPress={commit}
-      style={styles.mainButton}
-    />
+  // Going back from the preview returns to the form.
+  usePreventRemove(isPreviewing && !commit.isRunning, () =>
+    setIsPreviewing(false),
   );
-  const offlineNote = isOffline && (
-    <FieldMessage hint={t('editor.offlinePublish')} />
-  );
+
   const gapsSheet = (
     <GapsSheet
-      isOpen={isListingGaps}
+      isOpen={isListingGaps && !commit.isRunning}
       gaps={gaps.all}
       onPick={jumpTo}
       onClose={() => setIsListingGaps(false)}
@@ -190,16 +152,14 @@ export function DraftEditor({
         title={t('editor.preview')}
         onBack={() => setIsPreviewing(false)}
         footer={
-          <>
-            {offlineNote}
-            <View style={styles.buttons}>
-              <SecondaryButton
-                label={t('editor.keepEditing')}
-                onPress={() => setIsPreviewing(false)}
-              />
-              {commitButton}
-            </View>
-          </>
+          <CommitFooter
+            commit={commit}
+            isPublished={isPublished}
+            secondary={{
+              label: t('editor.keepEditing'),
+              onPress: () => setIsPreviewing(false),
+            }}
+          />
         }
       >
         <AdPreview draft={draft} reading={reading} />
@@ -217,6 +177,7 @@ export function DraftEditor({
     setTyping: gaps.setTyping,
     getError: (name) => gaps.shown.find((gap) => gap.name === name)?.message,
   };
+  const goToPrevious = previousStep && (() => goTo(previousStep));
   const isPostcodeBlocking =
     step === 'where' &&
     ['empty', 'checking', 'refused'].includes(postcodeCheck.state);
@@ -233,14 +194,15 @@ export function DraftEditor({
               isPublished ? (
                 <TextButton
                   label={t('common.save')}
-                  isDisabled={isOffline || isCommitting}
-                  onPress={commit}
+                  isDisabled={isOffline}
+                  isBusy={commit.isRunning}
+                  onPress={commit.run}
                 />
               ) : (
                 <TextButton
                   label={t('editor.saveDraft')}
-                  isDisabled={isBlankDraft(draft) || isCommitting}
-                  onPress={saveDraft}
+                  isDisabled={isBlankDraft(draft) || commit.isRunning}
+                  onPress={onDone}
                 />
               )
             }
@@ -253,41 +215,30 @@ export function DraftEditor({
         </>
       }
       footer={
-        <>
-          {!nextStep && offlineNote}
-          <View style={styles.buttons}>
-            {previousStep && (
-              <TextButton
-                label={t('editor.previous')}
-                onPress={() => goTo(previousStep)}
-              />
-            )}
-            {nextStep ? (
-              <PrimaryButton
-                label={t('common.next')}
-                isBusy={isCommitting}
-                isDisabled={isPostcodeBlocking}
-                onPress={() => goOnTo(nextStep)}
-                style={styles.mainButton}
-              />
-            ) : (
-              <>
-                <SecondaryButton
-                  label={t('editor.preview')}
-                  onPress={() => setIsPreviewing(true)}
-                />
-                {commitButton}
-              </>
-            )}
-          </View>
-        </>
+        nextStep ? (
+          <NextFooter
+            isBlocked={isPostcodeBlocking || commit.isRunning}
+            onPrevious={goToPrevious}
+            onNext={() => goOnTo(nextStep)}
+          />
+        ) : (
+          <CommitFooter
+            commit={commit}
+            isPublished={isPublished}
+            onPrevious={goToPrevious}
+            secondary={{
+              label: t('editor.preview'),
+              onPress: () => setIsPreviewing(true),
+            }}
+          />
+        )
       }
     >
       <EditorContext value={editor}>
         <View
           ref={questions}
           collapsable={false}
-          style={[styles.questions, isCommitting && styles.locked]}
+          style={[styles.questions, commit.isRunning && styles.locked]}
         >
           <StepHeading draft={draft} />
           {step === 'type' && <TypeStep />}
@@ -314,6 +265,4 @@ const styles = StyleSheet.create({
   title: { fontWeight: '700' },
   questions: { gap: space.lg },
   locked: { pointerEvents: 'none' },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  mainButton: { flex: 1, paddingHorizontal: space.sm },
 });

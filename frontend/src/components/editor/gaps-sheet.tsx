@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '../../locales';
-import type { Gap } from '../../utils/ad-steps';
+import { AD_STEPS, type Gap } from '../../utils/ad-steps';
 import { BottomSheet, Icon, ListRow } from '../ui';
 
 export function GapsSheet({
@@ -26,7 +26,10 @@ export function GapsSheet({
           <ListRow
             key={gap.name}
             title={gap.message}
-            subtitle={t(`editor.steps.${gap.step}`)}
+            subtitle={t('editor.progress', {
+              step: AD_STEPS.indexOf(gap.step) + 1,
+              total: AD_STEPS.length,
+            })}
             trailing={<Icon name="chevron-right" />}
             onPress={() => onPick(gap)}
           />

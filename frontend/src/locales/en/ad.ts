@@ -48,10 +48,10 @@ export const ad = {
     now: 'Now',
     deposit: 'Deposit',
     noDeposit: 'None',
-    bills: 'Bills',
-    billsAll: 'Included',
-    billsSome: 'Some included',
-    billsNone: 'Not included',
+    bills: 'Bills included',
+    billsAll: 'All',
+    billsSome: 'Some',
+    billsNone: 'None',
   },
   band: { pending: 'Pending', exempt: 'Exempt', rates: 'Rates apply' },
   place: {
@@ -130,7 +130,7 @@ export const ad = {
     deposit: 'Deposit',
     moveIn: 'Cost to move in',
     billsAll: 'The rent includes all bills.',
-    billsSome: 'The rent includes: %{bills}.',
+    billsSome: 'Included in the rent: %{bills}.',
     billsNone: 'Bills are not included in the rent.',
     billsEstimate:
       'Allow about %{estimate} a month for bills, or %{total} with the rent.',

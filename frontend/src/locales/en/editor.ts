@@ -54,7 +54,7 @@ export const editor = {
     room: 'A room',
     roomHint: 'In a home that is shared with others',
     whole: 'A whole property',
-    wholeHint: 'A flat, house or studio for one household',
+    wholeHint: 'A flat, house or studio, let as one',
     advertiser: 'You are the',
     reassurance: 'It takes about three minutes, and saves as you go.',
   },
@@ -138,12 +138,12 @@ export const editor = {
     smoking: 'Smoking is allowed',
     notes: 'Life in the house',
     notesOutside: 'What is the household like?',
-    notesHint: 'Routines, interests, how social it is. No names, please.',
+    notesHint: 'Routines and interests, but no names.',
   },
   welcome: {
     title: 'Who is welcome',
     hint: 'Leave any of these blank if you would rather talk it over.',
-    genderPreference: 'Would you prefer to share with',
+    genderPreference: 'You would prefer to share with',
     anyone: 'Anyone',
     female: 'A woman',
     male: 'A man',
@@ -181,14 +181,16 @@ export const editor = {
     suggestion: 'Use “%{title}”',
     suggestedTitle: '%{type} in %{area}',
     description: 'Description',
-    descriptionHint: 'The space, the street, transport, and who it would suit.',
+    descriptionHint: 'The space, the area and who it would suit.',
+    checkTitle: 'Check your wording',
+    goAhead: 'Go ahead',
     warnings: {
       children:
         'Turning away people with children can be unlawful. Consider describing the space instead.',
       postcode:
-        'This seems to hold a full postcode. Anyone who reads the ad will see it.',
+        'Your text seems to hold a full postcode. Anyone who reads the ad will see it.',
       street_address:
-        'This seems to hold a street address. Anyone who reads the ad will see it.',
+        'Your text seems to hold a street address. Anyone who reads the ad will see it.',
     },
   },
   gapsLeft: { one: 'One thing to finish', other: '%{count} things to finish' },

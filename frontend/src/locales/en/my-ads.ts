@@ -6,7 +6,7 @@ export const myAds = {
   loadFailed: 'We couldn’t load your published ads.',
   retry: 'Try again',
   roomsWanted: 'Browse rooms wanted',
-  roomsWantedHint: 'Message people who are looking in your area',
+  roomsWantedHint: 'Find people looking in your area',
   untitled: 'Untitled draft',
   open: 'Open %{title}',
   more: 'More actions for %{title}',
