@@ -4,7 +4,7 @@ import { toAdCard } from '../ads/ad-card.ts';
 import { dbGetAdCardRows } from '../db/functions/ad-cards.ts';
 import type { IndexedAd } from './read-model/ad-block.ts';
 
-const MOST_CARDS_KEPT = 100_000;
+export const MOST_CARDS_KEPT = 100_000;
 
 /** Cards as ready JSON. A changed ad is a new key, so no card is ever out of date. */
 @Injectable()
