@@ -108,5 +108,15 @@ export function createProgram(): Command {
     .action(() => run(async (env) => (await import('./serve.ts')).serve(env)));
   addStaffCommands(program);
   addBackupCommands(program);
+  program
+    .command('import-places')
+    .description('replace the bundled postcodes with an official table')
+    .argument('<zip>', 'Code-Point Open or the ONS Postcode Directory')
+    .action((file: string) =>
+      run(async (env) => {
+        const { runImport } = await import('../places/import/run-import.ts');
+        return runImport({ env, file });
+      }),
+    );
   return program;
 }
