@@ -9,6 +9,8 @@ const ESM_PACKAGES = [
   'standard-navigation',
   'supercluster',
   'kdbush',
+  'fast-check',
+  'pure-rand',
 ];
 
 module.exports = {

@@ -2,7 +2,7 @@ import type { Conversation, Message, MessagesQuery } from '@flatshare/contract';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { useOpenThreadStore } from '../stores/open-thread';
 import { useOutboxStore } from '../stores/outbox';
 import {

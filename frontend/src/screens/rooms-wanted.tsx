@@ -63,7 +63,7 @@ function ChooseAdSheet({
             <ListRow
               key={id}
               icon="home-outline"
-              title={title}
+              title={title ?? t('ad.untitled')}
               subtitle={areaName ?? undefined}
               trailing={<Icon name="chevron-right" />}
               onPress={() => write(id)}

@@ -1,5 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -12,10 +10,6 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
-);
-// Gesture Handler asks Worklets for a UI thread, which Jest does not have.
-jest.mock(
-  'react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings',
 );
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },

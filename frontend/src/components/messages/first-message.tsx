@@ -78,7 +78,13 @@ export function FirstMessage({
     >
       {ad !== undefined && (
         <AdStrip
-          ad={ad && { ...ad, thumbnailUrl: ad.photos[0]?.thumbnailUrl ?? null }}
+          ad={
+            ad && {
+              ...ad,
+              title: ad.title ?? t('ad.untitled'),
+              thumbnailUrl: ad.photos[0]?.thumbnailUrl ?? null,
+            }
+          }
         />
       )}
       <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
