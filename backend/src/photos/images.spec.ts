@@ -202,7 +202,10 @@ describe('an upload', () => {
     const { status } = await user.send({
       method: 'POST',
       url: uploadUrl,
-      headers: { 'content-type': 'multipart/form-data; boundary=b' },
+      headers: {
+        'content-type': 'multipart/form-data; boundary=b',
+        'transfer-encoding': 'chunked',
+      },
       payload: Readable.from(sendSlowly()),
     });
     expect(status).toBe(413);
