@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   type NoticeKind,
   STALE_AFTER_DAYS,
@@ -17,6 +18,8 @@ import { NoticesService } from '../notices/notices.service.ts';
 
 /** Small enough that the commit does not hold up other writes to ads. */
 export const STALE_BATCH_SIZE = 500;
+/** Notices reach other servers by the same relay as chat, which a backlog at full speed would swamp. */
+const REST_BETWEEN_BATCHES_MS = 1000;
 const START_DELAY_MS = 5000;
 
 @Injectable()
@@ -63,9 +66,8 @@ export class StaleAdsScheduler {
   }): Promise<void> {
     const now = this.clock.now();
     const untouchedSince = subHours(now, afterDays * 24);
-    let updatedCount: number;
-    do {
-      updatedCount = await inTransaction(async () => {
+    for (;;) {
+      const updatedCount = await inTransaction(async () => {
         const ads = await update({
           untouchedSince,
           now,
@@ -83,6 +85,8 @@ export class StaleAdsScheduler {
         );
         return ads.length;
       });
-    } while (updatedCount === STALE_BATCH_SIZE);
+      if (updatedCount < STALE_BATCH_SIZE) return;
+      await setTimeout(REST_BETWEEN_BATCHES_MS);
+    }
   }
 }
