@@ -187,8 +187,8 @@ export function describeAreas({
         area.county === GREATER_LONDON ? '' : area.council,
         town?.name ?? nearbyTown?.name ?? '',
         ...findCitiesAround(area),
-        ...LONDON_BOROUGHS.filter(({ bbox }) => isInBbox(area, bbox)).map(
-          (borough) => borough.name,
+        ...LONDON_BOROUGHS.filter(({ bbox }) => isInBbox(area, bbox)).flatMap(
+          (borough) => [borough.name, borough.postalCounty],
         ),
       ];
       const miles = town

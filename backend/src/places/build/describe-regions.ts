@@ -74,7 +74,9 @@ export function describeRegions({
 
   const townNames = new Set(
     areas
-      .filter(({ area }) => area.population > 20_000)
+      .filter(
+        ({ area }) => area.population > 20_000 || area.name === area.county,
+      )
       .map(({ area }) => area.name),
   );
   const counties = groupByCounty(areas)

@@ -257,5 +257,8 @@ export function gatherAreas(wofPlaces: WofPlace[]): Area[] {
   }
   for (const area of register.areas) area.town = findTown(area);
   for (const area of register.areas) area.town = area.town?.town ?? area.town;
-  return register.areas;
+  // An island group or a county is sometimes listed as if it were a village.
+  return register.areas.filter(
+    ({ name, county, isSettled }) => isSettled || name !== county,
+  );
 }

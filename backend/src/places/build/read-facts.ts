@@ -62,8 +62,9 @@ export const LONDON_BOROUGHS = readFacts('london-boroughs', {
   south: number,
   east: number,
   north: number,
-}).map(({ name, west, south, east, north }) => ({
-  name,
+  postalCounty: text,
+}).map(({ west, south, east, north, ...borough }) => ({
+  ...borough,
   bbox: [west, south, east, north] as Bbox,
 }));
 

@@ -8,18 +8,22 @@ import { PlaceVocabulary } from './place-words.ts';
 // a tenfold difference in population.
 const PENALTY = {
   unfinishedName: 1,
-  /** The more that is typed, the likelier it is to be a whole name. */
+  /** The longer the last word, the likelier it is to be finished. */
   unfinishedPerLetter: 0.15,
   typo: 2.2,
   wordBeforeName: 0.2,
   fillerWord: 0.2,
+  /** Enough that a city's own centre comes first, where it has one. */
+  centreWord: 1.6,
   wordThatFits: 0.45,
   wordThatDoesNotFit: 8,
   nameWordLeftOut: 0.6,
 };
 const WHOLE_LABEL_SCORE = 100;
 /** With a match this good, a typo is not worth looking for. */
-const CONVINCING_SCORE = 3.6;
+const CONVINCING_SCORE = 2.3;
+/** A match this good is worth keeping over the dearer guesses. */
+const PLAUSIBLE_SCORE = 1.4;
 /** Matches this far behind the best are noise. */
 const WIDEST_SCORE_GAP = 4.95;
 
@@ -32,11 +36,18 @@ const SHORTEST_NAME_WITH_TWO_TYPOS = 7;
 const FILLER_WORDS = new Set(
   `uk gb united kingdom britain the of and in near nearby around by at to for
   rent room rooms flat flats flatshare house houseshare share area city town
-  village centre`.split(/\s+/),
+  village`.split(/\s+/),
 );
+const CENTRE_WORDS = new Set(['centre', 'downtown']);
 
 type Word = { text: string; readings: string[]; isLast: boolean };
-type Split = { key: string; start: number; others: Word[]; isAtEnd: boolean };
+type Split = {
+  key: string;
+  start: number;
+  others: Word[];
+  isAtEnd: boolean;
+  lastWordLength: number;
+};
 type Scores = Map<PlaceRecord, number>;
 
 function splitsOf(words: Word[]): Split[] {
@@ -48,6 +59,7 @@ function splitsOf(words: Word[]): Split[] {
         start,
         others: [...words.slice(0, start), ...words.slice(end)],
         isAtEnd: wordsAfter === 0,
+        lastWordLength: words[end - 1]!.text.length,
       };
     }).filter(
       ({ key, others }) => key && !(others.length > 0 && FILLER_WORDS.has(key)),
@@ -117,7 +129,7 @@ export class NameSearch {
     splits: Split[];
   }): void {
     for (const split of splits) {
-      const { key, isAtEnd } = split;
+      const { key, isAtEnd, lastWordLength } = split;
       this.score({ scores, split, postings: this.index.findWhole(key) });
       if (!isAtEnd) continue;
       this.score({
@@ -126,7 +138,7 @@ export class NameSearch {
         postings: this.index.findCompletions(key),
         penalty:
           PENALTY.unfinishedName +
-          PENALTY.unfinishedPerLetter * Math.min(key.length, 7),
+          PENALTY.unfinishedPerLetter * Math.min(lastWordLength, 7),
       });
     }
   }
@@ -153,14 +165,14 @@ export class NameSearch {
         this.score({ scores, split, postings, penalty: PENALTY.typo });
       }
     }
-    if (bestOf(scores) >= CONVINCING_SCORE - PENALTY.typo) return;
+    if (bestOf(scores) >= PLAUSIBLE_SCORE) return;
 
     if (words.length > 1) {
       for (const word of words.slice(0, MOST_TYPO_SEARCHES)) {
         word.readings.push(...this.vocabulary.respell(word.text));
       }
       this.matchAsTyped({ scores, splits });
-      if (bestOf(scores) >= CONVINCING_SCORE - PENALTY.typo) return;
+      if (bestOf(scores) >= PLAUSIBLE_SCORE) return;
     }
 
     for (const split of mistypable.slice(0, 2)) {
@@ -207,7 +219,8 @@ export class NameSearch {
     const { all, distinctive } = this.vocabulary.wordsOf(place);
     let penalty = start > 0 ? PENALTY.wordBeforeName : 0;
     for (const word of others) {
-      if (FILLER_WORDS.has(word.text)) penalty += PENALTY.fillerWord;
+      if (CENTRE_WORDS.has(word.text)) penalty += PENALTY.centreWord;
+      else if (FILLER_WORDS.has(word.text)) penalty += PENALTY.fillerWord;
       else if (all.some((own) => fits(word, own)))
         penalty += PENALTY.wordThatFits;
       else penalty += PENALTY.wordThatDoesNotFit;
