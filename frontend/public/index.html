@@ -36,6 +36,9 @@
       textarea {
         field-sizing: content;
       }
+      [tabindex='-1'] {
+        outline: none;
+      }
       :focus-visible {
         outline-color: #448aff;
       }

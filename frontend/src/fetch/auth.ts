@@ -6,6 +6,7 @@ import type {
 import { eraseDraftsOf } from '../stores/drafts';
 import { beginSession, endSession } from '../stores/session';
 import { api } from './client';
+import { queryClient } from './query-client';
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
@@ -15,6 +16,8 @@ export async function requestCode(request: CodeRequest): Promise<void> {
 
 export async function signIn(request: TokenRequest): Promise<void> {
   const { data } = await api.post<TokenReply>('auth/token', request);
+  // A slow reply may have reached the cache after the last person signed out.
+  queryClient.removeQueries();
   await beginSession(data.token);
 }
 

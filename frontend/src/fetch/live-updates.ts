@@ -38,6 +38,8 @@ export function startLiveUpdates({
       message: t('messages.push.toast', { title, body }),
       action: { label: t('messages.push.open'), onPress: () => open(target) },
     });
+    // With one in front of them, people can see what they are asked to allow.
+    if (AppState.currentState === 'active') void pushService.register();
   }
 
   async function announce({

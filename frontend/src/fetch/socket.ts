@@ -52,7 +52,9 @@ export function holdSocketOpen(): () => void {
 
   // Back online, the old connection may be dead unnoticed or deep in its backoff.
   const stopWatching = useConnectionStore.subscribe((now, before) => {
-    if (before.isOffline && !now.isOffline) socket.disconnect().connect();
+    if (now.isOffline || !before.isOffline) return;
+    socket.disconnect().connect();
+    clearTimeout(retry);
   });
 
   return () => {

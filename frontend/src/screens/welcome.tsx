@@ -25,7 +25,7 @@ function Hero(): ReactNode {
   const { colors } = useAppTheme();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const sceneHeight = Math.min(useColumnWidth() * 0.615, height * 0.34);
+  const sceneHeight = Math.min(useColumnWidth() * 0.615, height * 0.3);
   return (
     <View
       style={[
@@ -36,12 +36,19 @@ function Hero(): ReactNode {
         },
       ]}
     >
-      <Text
-        variant="titleLarge"
-        style={[styles.name, { color: colors.onPrimaryContainer }]}
-      >
-        {t('common.appName')}
-      </Text>
+      <View style={styles.words}>
+        <Text
+          variant="titleMedium"
+          style={[styles.name, { color: colors.onPrimaryContainer }]}
+        >
+          {t('common.appName')}
+        </Text>
+        <PageIntro
+          isLarge
+          title={t('welcome.headline')}
+          message={t('welcome.pitch')}
+        />
+      </View>
       <StreetScene height={sceneHeight} />
     </View>
   );
@@ -77,11 +84,6 @@ function EmailStep({
       }
     >
       <Hero />
-      <PageIntro
-        isLarge
-        title={t('welcome.headline')}
-        message={t('welcome.pitch')}
-      />
       <ControlledTextField
         control={control}
         name="email"
@@ -179,8 +181,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginHorizontal: -space.lg,
     marginTop: -space.sm,
-    marginBottom: space.sm,
   },
-  name: { paddingHorizontal: space.lg, fontWeight: '700' },
+  words: { gap: space.lg, paddingHorizontal: space.lg },
+  name: { fontWeight: '700' },
   code: { fontSize: 22, letterSpacing: 6 },
 });

@@ -16,3 +16,7 @@ export function showToast({
     visibilityTime: action ? 6000 : 4000,
   });
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

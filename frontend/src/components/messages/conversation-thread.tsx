@@ -22,6 +22,7 @@ import { useProfile } from '../../fetch/profile';
 import { t } from '../../locales';
 import { useIsOffline } from '../../stores/connection';
 import { useOpenThreadStore } from '../../stores/open-thread';
+import { hideToast } from '../../utils/toast';
 import {
   askToConfirm,
   Callout,
@@ -56,6 +57,8 @@ function useReading({
   useFocusEffect(
     useCallback(() => {
       useOpenThreadStore.setState({ conversationId });
+      // A toast about the last message would now cover it.
+      hideToast();
       return () =>
         useOpenThreadStore.setState((open) =>
           open.conversationId === conversationId
@@ -170,7 +173,11 @@ export function ConversationThread({
       {conversation && <AdStrip ad={conversation.ad} />}
       <QueryStates query={transcript}>
         {(loaded) => (
-          <MessageList conversationId={conversationId} transcript={loaded} />
+          <MessageList
+            conversationId={conversationId}
+            otherPerson={conversation?.otherPerson}
+            transcript={loaded}
+          />
         )}
       </QueryStates>
     </Screen>

@@ -1,4 +1,4 @@
-import type { Message } from '@flatshare/contract';
+import type { Message, PublicProfile } from '@flatshare/contract';
 import { useMutation } from '@tanstack/react-query';
 import { isSameDay } from 'date-fns';
 import type { ReactNode } from 'react';
@@ -19,6 +19,7 @@ import {
 } from '../../stores/outbox';
 import { space, useAppTheme } from '../../styles';
 import { formatClockTime, formatRecentDay } from '../../utils/dates';
+import { PersonSummary } from '../account/person-summary';
 import { askToConfirm, FieldMessage, showProblem, TextButton } from '../ui';
 
 function Bubble({
@@ -129,11 +130,27 @@ function WaitingMessage({ message }: { message: UnsentMessage }): ReactNode {
   );
 }
 
+function Introduction({
+  person,
+}: {
+  person: PublicProfile | null | undefined;
+}): ReactNode {
+  if (!person) return null;
+  return (
+    <View style={styles.introduction}>
+      <PersonSummary person={person} />
+      {person.about ? <Text variant="bodyMedium">{person.about}</Text> : null}
+    </View>
+  );
+}
+
 export function MessageList({
   conversationId,
+  otherPerson,
   transcript: { messages, hasOlder },
 }: {
   conversationId: string;
+  otherPerson: PublicProfile | null | undefined;
   transcript: Transcript;
 }): ReactNode {
   const outbox = useOutboxStore((state) => state.messages);
@@ -170,14 +187,23 @@ export function MessageList({
             isBusy={older.isPending}
             onPress={() => older.mutate(conversationId)}
           />
-        ) : undefined
+        ) : (
+          <Introduction person={otherPerson} />
+        )
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  // Upside down too: this puts a short thread at the top.
+  list: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  introduction: { gap: space.md },
   turn: { marginTop: space.sm },
   day: { marginVertical: space.md, textAlign: 'center' },
   bubble: {

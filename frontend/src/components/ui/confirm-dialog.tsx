@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dialog, Portal, Text } from 'react-native-paper';
 import { create } from 'zustand';
@@ -47,6 +47,11 @@ export function useLeaveGuard(hasUnsavedText: boolean): void {
   });
 }
 
+/** Paper leaves a keyboard's focus behind the dialog. */
+function takeFocus(view: ComponentRef<typeof View> | null): void {
+  view?.focus();
+}
+
 export function ConfirmDialogHost(): ReactNode {
   const { colors } = useAppTheme();
   const question = useQuestionStore((state) => state.open);
@@ -59,7 +64,12 @@ export function ConfirmDialogHost(): ReactNode {
         onDismiss={() => answer(false)}
         style={[styles.dialog, { backgroundColor: colors.card }]}
       >
-        <View role="alertdialog" aria-label={question.title}>
+        <View
+          ref={takeFocus}
+          tabIndex={-1}
+          role="alertdialog"
+          aria-label={question.title}
+        >
           <View style={styles.text}>
             <Text role="heading" variant="titleLarge">
               {question.title}

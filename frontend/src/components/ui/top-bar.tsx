@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, use } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,12 +37,14 @@ export function TopBar({
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack();
   const hasBack = !useIsTabScreen() && onBack !== null;
-  const sideStyle = children ? styles.side : [styles.side, styles.balanced];
+  // Both sides take the wider one's room, which centres the title.
+  const [actionsWidth, setActionsWidth] = useState(0);
+  const side = !children && { minWidth: Math.max(actionsWidth, TOUCH_TARGET) };
 
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.background }}>
       <View style={styles.bar}>
-        <View style={sideStyle}>
+        <View style={side}>
           {hasBack && (
             <IconAction
               icon="arrow-left"
@@ -51,21 +53,29 @@ export function TopBar({
             />
           )}
         </View>
-        {children ? (
-          <View style={styles.custom}>{children}</View>
-        ) : (
-          title && (
-            <Text
-              role="heading"
-              variant="titleLarge"
-              numberOfLines={1}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-          )
-        )}
-        <View style={[sideStyle, styles.end]}>{actions}</View>
+        <View style={styles.middle}>
+          {children ??
+            (title ? (
+              <Text
+                role="heading"
+                variant="titleLarge"
+                numberOfLines={1}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+            ) : null)}
+        </View>
+        <View style={[side, styles.end]}>
+          <View
+            style={styles.actions}
+            onLayout={({ nativeEvent }) =>
+              setActionsWidth(nativeEvent.layout.width)
+            }
+          >
+            {actions}
+          </View>
+        </View>
       </View>
     </View>
   );
@@ -79,9 +89,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.xs,
   },
-  side: { flexDirection: 'row', alignItems: 'center' },
-  balanced: { flexGrow: 1, minWidth: TOUCH_TARGET },
-  end: { justifyContent: 'flex-end' },
-  custom: { flex: 1 },
-  title: { flexShrink: 1, textAlign: 'center' },
+  middle: { flex: 1 },
+  end: { alignItems: 'flex-end' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  title: { textAlign: 'center' },
 });

@@ -12,7 +12,7 @@ export const welcome = {
   resent: 'A new code is on its way.',
   onboarding: {
     aboutTitle: 'A little about you',
-    aboutIntro: 'People see this when you write to them or post an ad.',
+    aboutIntro: 'Others see this with your ads and messages.',
     otherAddress: 'Use another e-mail address',
     roleIntro: 'This only decides what you see first. You can always do both.',
     step: 'Step %{step} of 2',
