@@ -1,10 +1,20 @@
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { toAdCard } from '../ads/ad-card.ts';
+import { batched } from '../db/batched.ts';
 import { dbGetAdCardRows } from '../db/functions/ad-cards.ts';
 import type { IndexedAd } from './read-model/ad-block.ts';
 
 export const MOST_CARDS_KEPT = 100_000;
+
+export const readLiveCard = batched(async (ids: readonly string[]) => {
+  const rows = await dbGetAdCardRows({ ids: [...new Set(ids)] });
+  const liveRows = rows.filter(({ status }) => status === 'live');
+  const cards = new Map(
+    liveRows.map((row) => [row.id, JSON.stringify(toAdCard(row))]),
+  );
+  return ids.map((id) => cards.get(id));
+});
 
 /** Cards as ready JSON. A changed ad is a new key, so no card is ever out of date. */
 @Injectable()
@@ -15,19 +25,15 @@ export class CardCacheService {
 
   /** In order, leaving out any ad that stopped being live a moment ago. */
   async find(ads: IndexedAd[]): Promise<string[]> {
-    const cards = ads.map((ad) => this.cards.get(ad));
-    const missingIds = ads
-      .filter((_, place) => cards[place] === undefined)
-      .map(({ id }) => id);
-    for (const row of missingIds.length > 0
-      ? await dbGetAdCardRows({ ids: missingIds })
-      : []) {
-      const card = toAdCard(row);
-      if (card.status !== 'live') continue;
-      const place = ads.findIndex(({ id }) => id === card.id);
-      cards[place] = JSON.stringify(card);
-      this.cards.set(ads[place]!, cards[place]);
-    }
+    const cards = await Promise.all(
+      ads.map((ad) => this.cards.get(ad) ?? this.load(ad)),
+    );
     return cards.filter((card) => card !== undefined);
+  }
+
+  private async load(ad: IndexedAd): Promise<string | undefined> {
+    const card = await readLiveCard(ad.id);
+    if (card) this.cards.set(ad, card);
+    return card;
   }
 }

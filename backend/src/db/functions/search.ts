@@ -1,4 +1,5 @@
 import { and, eq, gt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { batched } from '../batched.ts';
 import { getDb, onlyRow, prepareOnce } from '../index.ts';
 import {
   adMarkTable,
@@ -73,30 +74,33 @@ function isAmong(column: SQLWrapper, ids: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
-const viewerStateQuery = prepareOnce((db) => {
-  const viewerId = sql.placeholder('viewerId');
-  return db
+const viewerStatesQuery = prepareOnce((db) =>
+  db
     .select({
-      changeNumber: changeCounterTable.value,
+      changeNumber: sql<number>`(select value::float8 from ${changeCounterTable})`,
       exceptIds: sql<string | null>`(
         select string_agg(id::text, ',') from (
-          select ad_id as id from ${adMarkTable} where user_id = ${viewerId} and mark = 'hidden'
-          union all select id from ${adTable} where owner_id = ${viewerId} and status = 'live'
+          select ad_id as id from ${adMarkTable} where user_id = viewer.id and mark = 'hidden'
+          union all select id from ${adTable} where owner_id = viewer.id and status = 'live'
         ) as unwanted)`,
     })
-    .from(changeCounterTable)
-    .prepare('search_viewer_state');
-});
+    .from(
+      sql`unnest(${sql.placeholder('viewerIds')}::uuid[]) with ordinality as viewer(id, place)`,
+    )
+    .orderBy(sql`viewer.place`)
+    .prepare('search_viewer_states'),
+);
 
 /** How far the ads have changed, and the viewer's hidden and own ads, in one round trip. */
-export async function dbGetViewerState(
-  viewerId: string,
-): Promise<{ changeNumber: number; exceptIds: string[] }> {
-  const { changeNumber, exceptIds } = onlyRow(
-    await viewerStateQuery().execute({ viewerId }),
-  );
-  return { changeNumber, exceptIds: exceptIds?.split(',') ?? [] };
-}
+export const dbGetViewerState = batched(
+  async (viewerIds: readonly string[]) => {
+    const rows = await viewerStatesQuery().execute({ viewerIds });
+    return rows.map(({ changeNumber, exceptIds }) => ({
+      changeNumber,
+      exceptIds: exceptIds?.split(',') ?? [],
+    }));
+  },
+);
 
 export async function dbGetChangeNumber(): Promise<number> {
   return onlyRow(await getDb().select().from(changeCounterTable)).value;
