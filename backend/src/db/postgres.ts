@@ -7,12 +7,16 @@ import { CASING, type Engine, MIGRATIONS_DIR } from './engine.ts';
 import { dumpPostgres } from './postgres-tools.ts';
 
 const CONNECT_TIMEOUT_MS = 5000;
-/** One connection listens; the rest publish. */
-const SOCKET_POOL_SIZE = 4;
 
 function ignore(): void {}
 
-function createPool({ url, size }: { url: string; size: number }): pg.Pool {
+export function createPool({
+  url,
+  size,
+}: {
+  url: string;
+  size: number;
+}): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max: size,
@@ -23,20 +27,6 @@ function createPool({ url, size }: { url: string; size: number }): pg.Pool {
   pool.on('error', (error) => logger.warn({ error }, 'connection lost'));
   // A borrowed connection reports its loss through its next query. Unheard, the event ends the process.
   pool.on('connect', (client) => client.on('error', ignore));
-  return pool;
-}
-
-/** socket.io's adapter never hands back a connection that died, so this pool takes it back itself. */
-export function createSocketPool(url: string): pg.Pool {
-  const pool = createPool({ url, size: SOCKET_POOL_SIZE });
-  const borrowed = new WeakSet<pg.PoolClient>();
-  pool.on('acquire', (client) => borrowed.add(client));
-  pool.on('release', (_error, client) => borrowed.delete(client));
-  pool.on('connect', (client) =>
-    client.on('end', () => {
-      if (borrowed.has(client)) client.release(true);
-    }),
-  );
   return pool;
 }
 
