@@ -8,8 +8,8 @@ import { contours } from 'd3-contour';
 import { NO_SECTOR, type PostcodeCells } from './basemap-table.ts';
 import { TileGrid } from './tile-grid.ts';
 
-/** Postcodes a square kilometre: scattered houses, suburbs, inner city, centre. */
-const BUILT_UP_LEVELS = [22, 55, 250, 520];
+/** Postcodes a square kilometre: from scattered houses, through suburbs, to city centres. */
+const BUILT_UP_LEVELS = [20, 48, 120, 210, 350, 560];
 /** Just enough to melt the postcodes' own grid away. */
 const TOWN_BLUR_METRES = 165;
 const SHORE_BLUR_METRES = 130;

@@ -17,7 +17,8 @@ import { traceBoundaries } from './postcode-boundaries.ts';
 import { encodePath, getTileMetres } from './tile-grid.ts';
 
 const PAINT_ORDER = basemapShapeSchema.shape.layer.options;
-const DETAIL_FROM_TILE_ZOOM = 10;
+const SHORE_FROM_TILE_ZOOM = 10;
+const BOUNDARIES_FROM_TILE_ZOOM = 11;
 /** A tile is shown up to half a step past its own map zoom, which is one more than its tile zoom. */
 const ZOOM_REACH = 1.5;
 /** The slicer keeps every tile that it cuts, so it starts afresh after this many. */
@@ -61,9 +62,11 @@ export class TileMaker {
     const source = { cells: this.table.cells, address };
     const surveyed = this.sliceShapes(address);
     const shapes = [...surveyed, ...traceBuiltUp(source)];
-    if (address.z >= DETAIL_FROM_TILE_ZOOM) {
+    if (address.z >= SHORE_FROM_TILE_ZOOM && hasCoast(surveyed)) {
+      shapes.push(traceShore(source));
+    }
+    if (address.z >= BOUNDARIES_FROM_TILE_ZOOM) {
       shapes.push(...traceBoundaries(source));
-      if (hasCoast(surveyed)) shapes.push(traceShore(source));
     }
     return {
       shapes: shapes

@@ -25,7 +25,12 @@ function buildTable(): BasemapTable {
     stations: loadStations(),
   };
   return {
-    shapes: [readCoast(), ...drawWaters(), drawRailways(), ...drawTubeLines()],
+    shapes: [
+      readCoast(),
+      ...drawWaters(),
+      ...drawRailways(sources.stations),
+      ...drawTubeLines(),
+    ],
     cells: gatherCells(sources),
     labels: gatherLabels(sources),
   };

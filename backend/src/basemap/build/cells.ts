@@ -79,6 +79,14 @@ function addPostcodes({
   }
 }
 
+/** A fixed ripple around 1, without which every town would be a perfect disc. */
+function getRoughness({ lat, lng }: Point): number {
+  const ripple =
+    Math.sin(lat * 310 + 2 * Math.sin(lng * 130)) +
+    Math.sin(lng * 210 + 2 * Math.sin(lat * 170));
+  return Math.exp(0.45 * ripple);
+}
+
 /** Northern Ireland has no open postcodes, so a place's people are spread in a mound around it. */
 function addTown({
   grid,
@@ -92,7 +100,7 @@ function addTown({
     (place.kind === 'neighbourhood' ? NEIGHBOURHOOD_PEOPLE : HAMLET_PEOPLE);
   const spreadKm = Math.max(
     0.2,
-    Math.sqrt(people / PEOPLE_PER_KM2 / (2 * Math.PI)) * 0.8,
+    Math.sqrt(people / PEOPLE_PER_KM2 / (2 * Math.PI)) * 0.7,
   );
   const peak =
     ((people / PEOPLE_PER_POSTCODE) * CELL_KM2) / (2 * Math.PI * spreadKm ** 2);
@@ -104,7 +112,8 @@ function addTown({
         lng: place.lng + east * LNG_STEP,
       });
       const km = (milesBetween(place, cell) * METRES_PER_MILE) / 1000;
-      cell.count += peak * Math.exp(-(km ** 2) / (2 * spreadKm ** 2));
+      cell.count +=
+        peak * Math.exp(-(km ** 2) / (2 * spreadKm ** 2)) * getRoughness(cell);
     }
   }
 }
@@ -119,7 +128,8 @@ export function gatherCells({
   const grid = new CellGrid();
   addPostcodes({ grid, postcodes });
   for (const place of places) {
-    if (place.nation === 'northern_ireland' && place.pull > 0)
+    const isLivedIn = place.pull > 0 || place.population > 0;
+    if (place.nation === 'northern_ireland' && isLivedIn)
       addTown({ grid, place });
   }
   // Ads there stand around a district's centre, so that must be land too.

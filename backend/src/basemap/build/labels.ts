@@ -32,15 +32,20 @@ function toLabel({
 }
 
 function labelPlace(place: PlaceRecord): BasemapLabel | [] {
-  const { kind, prominence } = place;
-  // A town ten times the size shows a little over two steps further out.
-  const minZoom = Math.min(12.6, 18.6 - 2.2 * prominence);
+  const { kind, prominence, population } = place;
   if (kind === 'university' || kind === 'hospital')
     return { ...place, kind, minZoom: 12.9 };
-  if (place.pull === 0) return [];
-  if (kind === 'city' || kind === 'town') return { ...place, kind, minZoom };
+  // Landmarks and other names that nobody gives as their address.
+  if (place.pull === 0 && population === 0) return [];
+  if (kind === 'city' || kind === 'town') {
+    // A place ten times the size shows a little over two steps further out.
+    const size = population
+      ? Math.log10(population) + (kind === 'city' ? 0.3 : 0)
+      : prominence;
+    return { ...place, kind, minZoom: Math.min(12.6, 18.4 - 2.2 * size) };
+  }
   if (kind !== 'neighbourhood') return [];
-  return { ...place, kind, minZoom: Math.max(10, 14.4 - 0.75 * prominence) };
+  return { ...place, kind, minZoom: Math.max(9.6, 15.9 - 1.25 * prominence) };
 }
 
 function labelStation(station: StationRecord): BasemapLabel {

@@ -1,7 +1,12 @@
 import { readPackageFile } from '../../places/build/package-files.ts';
+import type { StationRecord } from '../../places/tables/records.ts';
 import type { SurveyedShape } from '../basemap-table.ts';
 import { type Edge, joinChains } from '../chains.ts';
-import { RAILWAYS } from '../facts/railways.ts';
+import {
+  GLASGOW_SUBWAY,
+  NORTHERN_IRELAND_RAILWAYS,
+  RAILWAYS,
+} from '../facts/railways.ts';
 import { LAKES, RIVERS } from '../facts/waters.ts';
 import type { Position } from '../tile-grid.ts';
 import { toClosedPath } from './coast.ts';
@@ -74,18 +79,49 @@ export function readStationPositions(): Map<string, Position> {
   );
 }
 
-export function drawRailways(): SurveyedShape {
-  const positions = readStationPositions();
-  const paths = RAILWAYS.map((codes) =>
-    toCurvedPath(
-      codes.map((code) => {
-        const position = positions.get(code);
-        if (!position) throw new Error(`No station has the code ${code}.`);
-        return position;
-      }),
-    ),
+function drawLine({
+  stops,
+  positions,
+}: {
+  stops: string[];
+  positions: Map<string, Position>;
+}): Float32Array {
+  return toCurvedPath(
+    stops.map((stop) => {
+      const position = positions.get(stop);
+      if (!position) throw new Error(`There is no station "${stop}".`);
+      return position;
+    }),
   );
-  return { layer: 'railway', minTileZoom: 7, paths };
+}
+
+function indexByName(stations: StationRecord[]): Map<string, Position> {
+  return new Map(stations.map(({ name, lat, lng }) => [name, [lng, lat]]));
+}
+
+export function drawRailways(stations: StationRecord[]): SurveyedShape[] {
+  const byCode = readStationPositions();
+  const ulster = indexByName(
+    stations.filter(({ lat, lng }) => lng < -5.5 && lat > 54 && lat < 55.3),
+  );
+  const subway = indexByName(
+    stations.filter(({ network }) => network === 'subway'),
+  );
+  const paths = [
+    ...RAILWAYS.map((stops) => drawLine({ stops, positions: byCode })),
+    ...NORTHERN_IRELAND_RAILWAYS.map((stops) =>
+      drawLine({ stops, positions: ulster }),
+    ),
+  ];
+  return [
+    { layer: 'railway', minTileZoom: 7, paths },
+    {
+      layer: 'metro',
+      minTileZoom: 11,
+      colour: '#F57C14',
+      paths: [drawLine({ stops: GLASGOW_SUBWAY, positions: subway })],
+    },
+  ];
 }
 
 export function drawTubeLines(): SurveyedShape[] {

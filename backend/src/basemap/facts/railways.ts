@@ -111,3 +111,15 @@ EDB BSU NEW SFI EKB NEG GBG SOI GAL TWB
   .trim()
   .split('\n')
   .map((line) => line.split(' '));
+
+/** Northern Ireland's stations have no such codes, so these go by name. */
+export const NORTHERN_IRELAND_RAILWAYS = [
+  'Newry|Portadown|Lurgan|Moira|Lisburn|Dunmurry|Finaghy|Balmoral|Adelaide|Belfast Grand Central',
+  'Belfast Grand Central|City Hospital|Botanic|Belfast Lanyon Place|Titanic Quarter|Sydenham|Holywood|Bangor West',
+  'Belfast Lanyon Place|York Street|Whiteabbey|Mossley West|Antrim|Ballymena|Ballymoney|Coleraine|Portrush',
+].map((line) => line.split('|'));
+
+export const GLASGOW_SUBWAY =
+  "Partick|Kelvinhall|Hillhead|Kelvinbridge|St George's Cross|Cowcaddens|Buchanan Street|St Enoch|Bridge Street|West Street|Shields Road|Kinning Park|Cessnock|Ibrox|Govan|Partick".split(
+    '|',
+  );

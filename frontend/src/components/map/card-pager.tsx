@@ -103,7 +103,11 @@ export function CardPager({
         onEndReached={onEndReached}
         onEndReachedThreshold={3}
         renderItem={({ item: adId, index: page }) => (
-          <View aria-hidden={page !== index} style={[styles.page, { width }]}>
+          <View
+            testID="map-card"
+            aria-hidden={page !== index}
+            style={[styles.page, { width }]}
+          >
             <PinCard adId={adId} onOpen={({ id }) => onOpenAd(id)} />
           </View>
         )}

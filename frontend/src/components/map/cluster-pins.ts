@@ -5,13 +5,10 @@ import {
   toWorld,
 } from '@flatshare/contract';
 import Supercluster from 'supercluster';
-import { getWorldPixels } from './camera';
+import { getWorldPixels, type Pixel } from './camera';
 import { getPinWidth, PIN_HEIGHT } from './pin-layout';
 
-/** Wide enough, on a busy map, to leave the ground showing between pins. */
-const BUSY_RADIUS = 68;
-const QUIET_RADIUS = 36;
-const BUSY_FROM_POINTS = 30;
+const NEIGHBOUR_PIXELS = 30;
 
 export type Pin = Point & {
   key: string;
@@ -42,10 +39,15 @@ export function clusterPins({
   zoom: number;
 }): Pin[] {
   const scale = getWorldPixels(zoom);
-  const groups = gatherNeighbours({ points, zoom }).map((members) =>
-    toGroup({ members, scale }),
+  const neighbourhoods = gatherNeighbours({ points, zoom }).map((members) =>
+    toGroup({ members, at: toPixel({ point: findAnchor(members), scale }) }),
   );
-  return mergeOverlaps(groups).map((group) => toPin({ group, scale }));
+  const balanced = shareOut({
+    points,
+    groups: mergeOverlaps(neighbourhoods),
+    scale,
+  });
+  return mergeOverlaps(balanced).map((group) => toPin({ group, scale }));
 }
 
 function gatherNeighbours({
@@ -56,12 +58,12 @@ function gatherNeighbours({
   zoom: number;
 }): MapPoint[][] {
   const level = Math.floor(zoom);
-  const radius = points.length < BUSY_FROM_POINTS ? QUIET_RADIUS : BUSY_RADIUS;
+
   // Only the level on screen is built: each reply is shown at one zoom.
   const index = new Supercluster<MapPoint, { members: MapPoint[] }>({
     minZoom: level,
     maxZoom: level,
-    radius,
+    radius: NEIGHBOUR_PIXELS,
     extent: getWorldPixels(zoom - level),
     nodeSize: 16,
     map: (point) => ({ members: [point] }),
@@ -86,32 +88,27 @@ function gatherNeighbours({
     );
 }
 
-function toGroup({
-  members,
-  scale,
-}: {
-  members: MapPoint[];
-  scale: number;
-}): Group {
+function toPixel({ point, scale }: { point: Point; scale: number }): Pixel {
+  const { x, y } = toWorld(point);
+  return { x: x * scale, y: y * scale };
+}
+
+function toGroup({ members, at }: { members: MapPoint[]; at: Pixel }): Group {
   let count = 0;
   let rentPcm = Infinity;
   for (const point of members) {
     count += point.count;
     rentPcm = Math.min(rentPcm, point.rentPcm);
   }
-  const { x, y } = toWorld(findAnchor({ members, count }));
+
   const width = getPinWidth({ count, rentPcm });
-  return { x: x * scale, y: y * scale, width, count, rentPcm, points: members };
+  return { x: at.x, y: at.y, width, count, rentPcm, points: members };
 }
 
 /** The member nearest the weighted middle. The middle itself can be out in a bay. */
-function findAnchor({
-  members,
-  count,
-}: {
-  members: MapPoint[];
-  count: number;
-}): Point {
+function findAnchor(members: MapPoint[]): Point {
+  if (members.length === 1) return members[0]!;
+  const count = members.reduce((sum, point) => sum + point.count, 0);
   const middle = { lat: 0, lng: 0 };
   for (const point of members) {
     middle.lat += (point.lat * point.count) / count;
@@ -150,6 +147,34 @@ function mergeOverlaps(groups: Group[]): Group[] {
     waiting.push({ x, y, width, count, rentPcm, points });
   }
   return placed;
+}
+
+/** Merging heaps a city onto its busiest pin, so each point then goes to the pin nearest to it. */
+function shareOut({
+  points,
+  groups,
+  scale,
+}: {
+  points: MapPoint[];
+  groups: Group[];
+  scale: number;
+}): Group[] {
+  const shares = groups.map((): MapPoint[] => []);
+  for (const point of points) {
+    const { x, y } = toPixel({ point, scale });
+    let nearest = 0;
+    let shortest = Infinity;
+    for (let index = 0; index < groups.length; index++) {
+      const across = groups[index]!.x - x;
+      const down = groups[index]!.y - y;
+      const distance = across * across + down * down;
+      if (distance >= shortest) continue;
+      nearest = index;
+      shortest = distance;
+    }
+    shares[nearest]!.push(point);
+  }
+  return groups.map((at, index) => toGroup({ members: shares[index]!, at }));
 }
 
 function takeOverlapping({

@@ -217,8 +217,12 @@ function SizedSearchMap({
                 myLocation.isOffered ? [drawAction, locateAction] : [drawAction]
               }
             />
-            <ControlGroup actions={zoomActions} />
           </View>
+          {!selection && (
+            <View style={styles.zoomControls}>
+              <ControlGroup actions={zoomActions} />
+            </View>
+          )}
         </>
       )}
       {selection && (
@@ -251,5 +255,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   leftControls: { ...floating, left: space.md },
+  zoomControls: { position: 'absolute', right: space.md, bottom: space.xxl },
   rightControls: { ...floating, right: space.md },
 });

@@ -1,7 +1,8 @@
 import type { BasemapLabel } from '@flatshare/contract';
 import * as L from 'leaflet';
-import type { Pixel, Size } from '../camera';
+import type { Pixel } from '../camera';
 import type { GroundLayer } from './ground-layer';
+import { LabelPlacer } from './label-placer';
 import type { MarkerBox } from './marker-host';
 import {
   type LabelText,
@@ -14,7 +15,7 @@ import {
 const PANE = 'labels';
 const BETWEEN_OUTLINES_AND_PINS = '500';
 const OFF_SCREEN_SHARE = 0.2;
-const LABEL_GAP = 9;
+
 /** A marker's box is its touch target, which is taller than what it draws. */
 const MARKER_SLACK = { width: 8, height: 14 };
 
@@ -23,40 +24,6 @@ const LAST_ZOOM: Partial<Record<BasemapLabel['kind'], number>> = {
   country: 6.6,
   city: 13.5,
 };
-
-/** Centred on x and y. */
-type Box = Pixel & Size;
-
-function overlaps(first: Box, second: Box): boolean {
-  return (
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2
-  );
-}
-
-/** Where a name may stand, from its point, best first. */
-function listOffsets({ width, height, style }: LabelText): Pixel[] {
-  const sideways = style.hasSymbol ? (width + SYMBOL_PIXELS) / 2 : width / 2;
-  const upright = (height + SYMBOL_PIXELS) / 2;
-  if (style.hasSymbol) {
-    return [
-      { x: sideways, y: 0 },
-      { x: -sideways, y: 0 },
-      { x: 0, y: upright },
-      { x: 0, y: -upright },
-    ];
-  }
-  const clearOfPin = height / 2 + 16;
-  return [
-    0,
-    upright / 2,
-    -upright / 2,
-    clearOfPin,
-    -clearOfPin,
-    clearOfPin + 9,
-    -clearOfPin - 9,
-  ].map((y) => ({ x: 0, y }));
-}
 
 /** Names on the map, kept clear of each other and of the pins. */
 export class LabelLayer {
@@ -108,34 +75,21 @@ export class LabelLayer {
       width: box.width - MARKER_SLACK.width,
       height: box.height - MARKER_SLACK.height,
     }));
-    const taken: Box[] = [];
     const shown = new Map<string, L.Marker>();
-
-    function isFree(box: Box): boolean {
-      return ![pins, taken].some((boxes) =>
-        boxes.some((other) => overlaps(box, other)),
-      );
-    }
+    const placer = new LabelPlacer(pins);
 
     for (const label of this.listCandidates(ground)) {
-      const { x, y } = map.project(label);
       const text = measureLabel({ label, zoom });
-      const symbol = { x, y, width: SYMBOL_PIXELS, height: SYMBOL_PIXELS };
-      if (text.style.hasSymbol && !isFree(symbol)) continue;
-      const { width, height } = text;
-      const offset = listOffsets(text).find((candidate) =>
-        isFree({ x: x + candidate.x, y: y + candidate.y, width, height }),
-      );
-      if (!offset) continue;
-      if (text.style.hasSymbol) taken.push(symbol);
-      taken.push({
-        x: x + offset.x,
-        y: y + offset.y,
-        width: width + 2 * LABEL_GAP,
-        height: height + 2 * LABEL_GAP,
-      });
-
-      const key = [label.name, label.lat, text.font, offset.x, offset.y].join();
+      const placement = placer.place({ at: map.project(label), text });
+      if (!placement) continue;
+      const { offset } = placement;
+      const key = [
+        label.name,
+        label.lat,
+        text.font,
+        offset?.x,
+        offset?.y,
+      ].join();
       shown.set(
         key,
         this.shown.get(key) ?? this.addLabel({ label, text, offset, ground }),
@@ -176,15 +130,17 @@ export class LabelLayer {
   }: {
     label: BasemapLabel;
     text: LabelText;
-    offset: Pixel;
+    offset: Pixel | undefined;
     ground: GroundLayer;
   }): L.Marker {
     const holder = document.createElement('div');
     holder.dataset.label = label.name;
-    const name = paintText({ text, colors });
-    name.style.left = `${Math.round(offset.x - text.width / 2)}px`;
-    name.style.top = `${Math.round(offset.y - text.height / 2)}px`;
-    holder.append(name);
+    if (offset) {
+      const name = paintText({ text, colors });
+      name.style.left = `${Math.round(offset.x - text.width / 2)}px`;
+      name.style.top = `${Math.round(offset.y - text.height / 2)}px`;
+      holder.append(name);
+    }
     if (text.style.hasSymbol) {
       const symbol = paintSymbol({ kind: label.kind, colors });
       symbol.style.left = symbol.style.top = `${-SYMBOL_PIXELS / 2}px`;
