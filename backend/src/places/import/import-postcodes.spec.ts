@@ -97,6 +97,19 @@ describe('Code-Point Open', () => {
     expect(table.size).toBe(3);
   });
 
+  it('loses no row to mixed line endings or blank lines', async () => {
+    const table = await importFiles({
+      [LS_FILE]: [
+        codePointRow({ postcode: 'LS6 3AA' }).replace('\r', ''),
+        '  \n',
+        codePointRow({ postcode: 'LS6 3AB' }).replace('\n', ''),
+        codePointRow({ postcode: 'LS6 3AD' }),
+      ].join(''),
+    });
+
+    expect(table.size).toBe(3);
+  });
+
   it('leaves Northern Ireland at district level', async () => {
     const table = await importFiles({ [LS_FILE]: codePointRow() });
 

@@ -65,7 +65,7 @@ export class ZipArchive {
     async function takeRows(rows: AsyncIterable<string[]>): Promise<void> {
       for await (const fields of rows) {
         row++;
-        if (fields.some(Boolean)) onRow(fields);
+        if (fields.some((field) => field.trim())) onRow(fields);
       }
     }
 
@@ -75,6 +75,7 @@ export class ZipArchive {
         checkBytes,
         parse({
           bom: true,
+record_delimiter: ['\r\n', '\n', '\r'],
           relax_column_count: true,
           max_record_size: LONGEST_ROW_BYTES,
         }),
