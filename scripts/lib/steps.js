@@ -56,6 +56,7 @@ const BACKEND = {
     'backend/src',
     'backend/package.json',
     'backend/tsconfig.json',
+    'backend/tsconfig.build.json',
   ],
   output: 'backend/dist/main.js',
 };
