@@ -46,6 +46,7 @@ const USERS_ENV: NodeJS.ProcessEnv = {
     path.dirname(process.env.npm_node_execpath ?? process.execPath),
     process.env.PATH,
   ].join(path.delimiter),
+  XDG_CACHE_HOME: path.join(scratch, 'cache'),
   HOST: '127.0.0.1',
   SAMPLE_ADS: '0',
 };
@@ -146,7 +147,7 @@ for (const [source, installCommand] of Object.entries(INSTALLERS)) {
     it('explains itself, and writes nothing while doing so', async () => {
       const help = await runIn(home, [command, '--help']);
       assert.match(help, /staff/);
-      assert.match(help, /places:import/);
+      assert.match(help, /import-places/);
       assert.equal(existsSync(path.join(home, '.data')), false);
     });
 
@@ -199,7 +200,7 @@ for (const [source, installCommand] of Object.entries(INSTALLERS)) {
         path.join(home, 'directory.zip'),
         zipSync({ 'Data/ONSPD.csv': Buffer.from(directory) }),
       );
-      await runIn(home, [command, 'places:import', 'directory.zip']);
+      await runIn(home, [command, 'import-places', 'directory.zip']);
       await whileServing(async (url) => {
         const { call } = await apiAt(url).signUp();
         const found = await call<PostcodeLocation>('GET', 'postcodes/BT71NN');
