@@ -20,6 +20,9 @@ export type Call = <Body>(
 
 export type ServerProcess = {
   url: string;
+  pid: number;
+  finished: Promise<Finished>;
+  readOutput(): string;
   callAs(token?: string): Call;
   /** Through the outbox. Gives the token. */
   signIn(email: string): Promise<string>;
@@ -96,6 +99,9 @@ export async function startServer(settings: EnvSource): Promise<ServerProcess> {
 
   return {
     url,
+    pid: Number(child.pid),
+    finished,
+    readOutput,
     callAs: (token) => createCall({ url, token }),
     async signIn(email) {
       const call = createCall({ url });

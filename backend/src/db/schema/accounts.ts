@@ -24,27 +24,31 @@ export const deletionStatusEnum = enumOf(
   deletionReceiptSchema.shape.status,
 );
 
-export const profileTable = pgTable('profile', {
-  id: idColumn(),
-  /** The e-mail address. A deletion request clears it, so that signing in again starts a new account. */
-  authSubject: text().unique(),
-  /** Empty until onboarding. */
-  displayName: text().notNull().default(''),
-  photoKey: text(),
-  about: text().notNull().default(''),
-  ageBand: ageBandEnum(),
-  occupation: occupationEnum(),
-  smoker: boolean(),
-  role: roleEnum().notNull().default('both'),
-  plan: planEnum().notNull().default('free'),
-  premiumUntil: instant(),
-  notifyMessages: boolean().notNull().default(true),
-  notifyStaleAds: boolean().notNull().default(true),
-  notifySavedSearches: boolean().notNull().default(true),
-  isSample: boolean().notNull().default(false),
-  deletionRequestedAt: instant(),
-  createdAt: createdAtColumn(),
-});
+export const profileTable = pgTable(
+  'profile',
+  {
+    id: idColumn(),
+    /** The e-mail address. A deletion request clears it, so that signing in again starts a new account. */
+    authSubject: text().unique(),
+    /** Empty until onboarding. */
+    displayName: text().notNull().default(''),
+    photoKey: text(),
+    about: text().notNull().default(''),
+    ageBand: ageBandEnum(),
+    occupation: occupationEnum(),
+    smoker: boolean(),
+    role: roleEnum().notNull().default('both'),
+    plan: planEnum().notNull().default('free'),
+    premiumUntil: instant(),
+    notifyMessages: boolean().notNull().default(true),
+    notifyStaleAds: boolean().notNull().default(true),
+    notifySavedSearches: boolean().notNull().default(true),
+    isSample: boolean().notNull().default(false),
+    deletionRequestedAt: instant(),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [index().on(table.photoKey)],
+);
 export type ProfileRow = typeof profileTable.$inferSelect;
 
 /** A row that goes when its person is erased. */

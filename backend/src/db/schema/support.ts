@@ -24,7 +24,7 @@ export const feedbackTable = pgTable(
     appVersion: text().notNull(),
     createdAt: createdAtColumn(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.screenshotKey)],
 );
 
 export const reportTable = pgTable(
