@@ -3,12 +3,13 @@ import { boxAround } from '../tables/bounds.ts';
 import { PointIndex } from '../tables/point-index.ts';
 import type { PlaceRecord, StationRecord } from '../tables/records.ts';
 import { toNameKey } from '../tables/words.ts';
-import { type Area, extentMiles, GREATER_LONDON } from './gather-areas.ts';
+import { type Area, extentMiles } from './gather-areas.ts';
 import {
   KNOWN_NEIGHBOURHOODS,
   LANDMARKS,
   LONDON_BOROUGHS,
 } from './read-facts.ts';
+import { GREATER_LONDON } from './whereabouts.ts';
 
 export type DescribedArea = { area: Area; place: PlaceRecord };
 
@@ -64,7 +65,7 @@ function rateNeighbourhood({
     return { pull: 1, prominence: base + size + 1.4 };
   }
   return {
-    pull: CHARTED_TOWNS.has(town.name) ? 0 : 0.7,
+    pull: CHARTED_TOWNS.has(town.name) ? 0 : 0.5,
     prominence: base + 0.8,
   };
 }
@@ -84,7 +85,7 @@ function rateSettlement({
     return { pull: 0, prominence };
   }
   if (!area.isSettled && !hasStation)
-    return { pull: area.importance ? 0.9 : 0.6, prominence };
+    return { pull: area.importance ? 0.9 : 0.5, prominence };
   const pull = Math.min(3, Math.max(1.1, (area.population / 500) ** 0.25));
   return { pull, prominence };
 }

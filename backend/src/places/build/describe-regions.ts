@@ -2,8 +2,8 @@ import { type Bbox, joinBboxes } from '@flatshare/contract';
 import { allowForOffset, roundDegrees } from '../tables/bounds.ts';
 import type { DistrictRecord, PlaceRecord } from '../tables/records.ts';
 import type { DescribedArea } from './describe-areas.ts';
-import { GREATER_LONDON } from './gather-areas.ts';
 import { LONDON_BOROUGHS, LONDON_PARTS } from './read-facts.ts';
+import { GREATER_LONDON } from './whereabouts.ts';
 
 const FEWEST_PLACES_IN_COUNTY = 5;
 

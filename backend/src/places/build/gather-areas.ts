@@ -1,35 +1,31 @@
-import { milesBetween, type Nation, type Point } from '@flatshare/contract';
+import { milesBetween, type Point } from '@flatshare/contract';
 import { builtUpMiles } from '../tables/bounds.ts';
 import { PointIndex } from '../tables/point-index.ts';
 import { toNameKey } from '../tables/words.ts';
-import {
-  BT_DISTRICTS,
-  CITIES,
-  CORRECTIONS,
-  COUNTIES,
-  NEIGHBOURHOODS,
-} from './read-facts.ts';
+import { CITIES, CORRECTIONS, NEIGHBOURHOODS } from './read-facts.ts';
 import { readGeoNames } from './read-geonames.ts';
 import type { WofPlace } from './read-whos-on-first.ts';
+import {
+  createWhereaboutsFinder,
+  GREATER_LONDON,
+  voteOnCounties,
+  type Whereabouts,
+} from './whereabouts.ts';
 
 /** A city, town, village or neighbourhood, from all the sources that list it. */
-export type Area = Point & {
-  name: string;
-  aliases: string[];
-  nation: Nation;
-  county: string;
-  council: string;
-  population: number;
-  importance: number;
-  /** Listed by GeoNames or by us, which a farm or a field is not. */
-  isSettled: boolean;
-  /** Set for official cities. */
-  cityMiles?: number;
-  /** The town that it is part of. */
-  town?: Area;
-};
-
-export const GREATER_LONDON = 'Greater London';
+export type Area = Point &
+  Whereabouts & {
+    name: string;
+    aliases: string[];
+    population: number;
+    importance: number;
+    /** Listed by GeoNames or by us, which a farm or a field is not. */
+    isSettled: boolean;
+    /** Set for official cities. */
+    cityMiles?: number;
+    /** The town that it is part of. */
+    town?: Area;
+  };
 
 const IMPORTANCE_OF_A_TOWN = 0.25;
 const SAME_PLACE_MILES = 2.5;
@@ -39,61 +35,9 @@ const SMALLEST_TOWN_WITH_PARTS = 15_000;
 const NOT_A_PLACE =
   /[,(/\d]| (and|with|&|cum) .* |-with-| with | (Rural|Without|Within|Community|ED|ICD|Gd)$|City Centre|^The Centre$|Science Park|Research|Commerical|Retail District/i;
 
-const COUNTY_BY_COUNCIL = new Map(
-  COUNTIES.flatMap(({ county, councils }) =>
-    councils.map((council) => [council, county] as const),
-  ),
-);
 const CORRECTION_BY_NAME = new Map(
   CORRECTIONS.map((correction) => [toNameKey(correction.name), correction]),
 );
-
-/** Northern Ireland's councils cut across the counties that people name. */
-const BT_COUNTIES = new PointIndex(
-  BT_DISTRICTS.flatMap(({ areaName, lat, lng }) => {
-    const county =
-      CITIES.find(({ name }) => areaName.endsWith(name))?.county ??
-      /County .*/.exec(areaName)?.[0];
-    return county ? { county, lat, lng } : [];
-  }),
-);
-
-type Whereabouts = Pick<Area, 'nation' | 'county' | 'council'>;
-
-function createWhereaboutsFinder(
-  wofPlaces: WofPlace[],
-): (point: Point & { nation?: Nation }) => Whereabouts {
-  const regions = new Set(
-    wofPlaces.filter(({ type }) => type === 'region').map(({ name }) => name),
-  );
-  const index = new PointIndex(
-    wofPlaces.flatMap(({ type, lat, lng, nation, parents }) => {
-      if (type !== 'locality' && type !== 'neighbourhood') return [];
-      if (parents.borough && parents.locality?.name === 'London') {
-        const council = parents.borough.name;
-        return { lat, lng, nation: 'england', council, county: GREATER_LONDON };
-      }
-      if (!nation || !parents.council || !parents.region) return [];
-      // The file gives a council that is its own region a neighbour as its parent.
-      const council = parents.council.name;
-      const region = regions.has(council) ? council : parents.region.name;
-      const county = COUNTY_BY_COUNCIL.get(region) ?? region;
-      return { lat, lng, nation, council, county };
-    }) as (Point & Whereabouts)[],
-  );
-  return function findWhereabouts(point) {
-    const { nation, council, county } = index.findNearest({
-      point,
-      where: (near) => near.nation === (point.nation ?? near.nation),
-    })[0]!;
-    if (nation !== 'northern_ireland') return { nation, council, county };
-    return {
-      nation,
-      council,
-      county: BT_COUNTIES.findNearest({ point })[0]!.county,
-    };
-  };
-}
 
 export function extentMiles(area: Area): number {
   return area.cityMiles ?? builtUpMiles(area.population);
@@ -182,11 +126,14 @@ export function gatherAreas(wofPlaces: WofPlace[]): Area[] {
   for (const { town, ...neighbourhood } of NEIGHBOURHOODS) {
     townNames.set(enter({ ...neighbourhood, isSettled: true }), town);
   }
-  for (const { isInLondon, isPartOfTown, ...place } of readGeoNames()) {
+  const geoNames = readGeoNames();
+  const countyByCode = voteOnCounties({ geoNames, findWhereabouts });
+  for (const { councilCode, isPartOfTown, ...place } of geoNames) {
     const listing = correct({ ...place, isSettled: true });
     if (!listing) continue;
     const area = enter(listing);
-    if (isInLondon) area.county = GREATER_LONDON;
+    if (!area.cityMiles)
+      area.county = countyByCode.get(councilCode) ?? area.county;
     if (isPartOfTown) partsOfTowns.add(area);
   }
   for (const {

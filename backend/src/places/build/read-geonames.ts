@@ -12,7 +12,8 @@ export type GeoNamesPlace = Point & {
   name: string;
   nation: Nation;
   population: number;
-  isInLondon: boolean;
+  /** Shared by the places of one county or unitary council. */
+  councilCode: string;
   isPartOfTown: boolean;
 };
 
@@ -31,7 +32,7 @@ export function readGeoNames(): GeoNamesPlace[] {
         lng: Number(fields[5]),
         nation,
         population: Number(fields[14]),
-        isInLondon: fields[11] === 'GLA',
+        councilCode: fields[11]!,
         isPartOfTown: fields[7] === 'PPLX',
       };
     });

@@ -9,17 +9,17 @@ import { toNameKey } from '../tables/words.ts';
  */
 export type LabelledQuery = { query: string; expected: string };
 
+/** The sets are not compiled, so this names the source folder from either tree. */
+const SETS_DIR = new URL('../../../src/places/evaluation/', import.meta.url);
+
 export function readLabelledQueries(
   set: 'tuning' | 'held-out',
 ): LabelledQuery[] {
-  return parse<LabelledQuery>(
-    readFileSync(new URL(`${set}.psv`, import.meta.url)),
-    {
-      delimiter: '|',
-      columns: true,
-      quote: false,
-    },
-  );
+  return parse<LabelledQuery>(readFileSync(new URL(`${set}.psv`, SETS_DIR)), {
+    delimiter: '|',
+    columns: true,
+    quote: false,
+  });
 }
 
 function isRight(label: string, answer: string): boolean {

@@ -75,7 +75,7 @@ export class ZipArchive {
         checkBytes,
         parse({
           bom: true,
-record_delimiter: ['\r\n', '\n', '\r'],
+          record_delimiter: ['\r\n', '\n', '\r'],
           relax_column_count: true,
           max_record_size: LONGEST_ROW_BYTES,
         }),

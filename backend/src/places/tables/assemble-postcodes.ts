@@ -20,8 +20,8 @@ export type NamedPostcodes = Omit<
   'imprecisionMetres' | 'widenedBounds'
 >;
 
-export function findCommonest(values: Iterable<number>): number {
-  const counts = new Map<number, number>();
+export function findCommonest<Value>(values: Iterable<Value>): Value {
+  const counts = new Map<Value, number>();
   for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
   return [...counts].reduce((best, next) =>
     next[1] > best[1] ? next : best,
