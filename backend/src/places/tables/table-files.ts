@@ -42,7 +42,16 @@ function readTable<Table>(file: string): Table {
 export function loadPostcodeColumns(
   file = BUNDLED_FILES.postcodes,
 ): PostcodeColumns {
-  return readTable(file);
+  const columns = readTable<PostcodeColumns>(file);
+  // Some columns come back as views of the file's bytes, and would keep them all in memory.
+  return {
+    ...columns,
+    keys: columns.keys.slice(),
+    lats: columns.lats.slice(),
+    lngs: columns.lngs.slice(),
+    nations: columns.nations.slice(),
+    areas: columns.areas.slice(),
+  };
 }
 
 /** Every named place. Postcode districts are in the postcode table. */
