@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { MAX_PHOTOS_PER_AD } from '@flatshare/contract';
 import { Injectable } from '@nestjs/common';
-import { notFound } from '../api-error.ts';
+import { ApiError, notFound } from '../api-error.ts';
 import { Clock } from '../clock.ts';
 import {
   dbDeleteAdPhoto,
@@ -58,13 +58,17 @@ export class AdPhotosService {
 
     const image = await this.images.save({ bytes });
     try {
-      return await this.attach({
+      const photo = await this.attach({
         key,
         photo: { id: photoId.toLowerCase(), ...image },
       });
-    } finally {
-      // Deletes the files only if the photo was not attached after all.
-      await this.images.remove([image.imageKey]);
+      if (photo.imageKey !== image.imageKey)
+        await this.images.remove([image.imageKey]);
+      return photo;
+    } catch (error) {
+      // After any failure but a refusal the commit may yet land, so the files wait for the sweep.
+      if (error instanceof ApiError) await this.images.remove([image.imageKey]);
+      throw error;
     }
   }
 

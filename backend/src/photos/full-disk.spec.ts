@@ -1,8 +1,9 @@
 import { readdirSync } from 'node:fs';
 import { expect, it, jest } from '@jest/globals';
-import { writeDurably } from './write-durably.ts';
+import { toPartialPath, writeDurably } from './write-durably.ts';
 
 jest.unstable_mockModule('./write-durably.ts', () => ({
+  toPartialPath,
   writeDurably: jest
     .fn(writeDurably)
     .mockImplementationOnce(writeDurably)

@@ -2,7 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
-import { dbFindImageKeysInUse } from '../db/functions/images.ts';
+import {
+  dbFindImageKeysInUse,
+  dbInsertLooseImage,
+} from '../db/functions/images.ts';
 import { Env } from '../env.ts';
 import { logger } from '../logger.ts';
 import {
@@ -11,7 +14,7 @@ import {
   thumbnailFileName,
 } from './image-urls.ts';
 import { prepareImage } from './prepare-image.ts';
-import { writeDurably } from './write-durably.ts';
+import { toPartialPath, writeDurably } from './write-durably.ts';
 
 const PRIVATE_PREFIX = 'private-';
 const PUBLIC_FILE_NAME = /^[0-9a-f]{32}(-small)?\.jpg$/;
@@ -49,6 +52,7 @@ export class ImageStore {
     const { full, thumbnail, blurhash } = await prepareImage(bytes);
     const imageKey = `${isPrivate ? PRIVATE_PREFIX : ''}${randomBytes(16).toString('hex')}`;
     const [fullPath, thumbnailPath] = this.pathsOf(imageKey);
+    await dbInsertLooseImage(imageKey);
     try {
       await writeDurably({ path: fullPath, bytes: full });
       if (!isPrivate) {
@@ -61,13 +65,19 @@ export class ImageStore {
     return { imageKey, blurhash };
   }
 
-  /** Call after the transaction that dropped the keys. One that any row still names is kept. */
-  async remove(keys: string[]): Promise<void> {
-    if (keys.length === 0) return;
+  /**
+   * Call after the transaction that dropped the keys. One that any row still names is kept.
+   * Gives the keys whose files could not be deleted.
+   */
+  async remove(keys: string[]): Promise<Set<string>> {
+    const stuckKeys = new Set<string>();
+    if (keys.length === 0) return stuckKeys;
     const keysInUse = await dbFindImageKeysInUse({ keys });
     for (const key of new Set(keys)) {
-      if (!keysInUse.has(key)) await this.deleteFiles(key);
+      if (keysInUse.has(key)) continue;
+      if (!(await this.deleteFiles(key))) stuckKeys.add(key);
     }
+    return stuckKeys;
   }
 
   async readPublicFile(fileName: string): Promise<Buffer | undefined> {
@@ -87,12 +97,17 @@ export class ImageStore {
     ];
   }
 
-  /** The action that dropped the image has already happened, so a failure is only logged. */
-  private async deleteFiles(key: string): Promise<void> {
-    for (const path of this.pathsOf(key)) {
-      await rm(path, { force: true }).catch((error: unknown) =>
-        logger.error({ error, path }, 'could not delete an image'),
-      );
+  /** The action that dropped the image has already happened, so a failure is left to the sweep. */
+  private async deleteFiles(key: string): Promise<boolean> {
+    try {
+      for (const path of this.pathsOf(key)) {
+        await rm(path, { force: true });
+        await rm(toPartialPath(path), { force: true });
+      }
+      return true;
+    } catch (error) {
+      logger.error({ error }, 'could not delete an image');
+      return false;
     }
   }
 }

@@ -12,6 +12,10 @@ async function flushFolder(folder: string): Promise<void> {
   }
 }
 
+export function toPartialPath(path: string): string {
+  return `${path}.partial`;
+}
+
 /** The file appears whole or not at all, and survives a power cut once this returns. */
 export async function writeDurably({
   path,
@@ -21,7 +25,7 @@ export async function writeDurably({
   bytes: Buffer;
 }): Promise<void> {
   const folder = dirname(path);
-  const partialPath = `${path}.partial`;
+  const partialPath = toPartialPath(path);
   const firstNewFolder = await mkdir(folder, { recursive: true });
   try {
     await writeFile(partialPath, bytes, { flush: true });
