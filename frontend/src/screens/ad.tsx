@@ -9,6 +9,7 @@ import { PrivateNote } from '../components/ad/private-note';
 import { toCard } from '../components/ad/to-card';
 import { AdCardView } from '../components/cards/ad-card-view';
 import { describeRent } from '../components/cards/card-text';
+import { offerLink } from '../components/offer-link';
 import {
   Callout,
   EmptyState,
@@ -19,9 +20,7 @@ import {
   TextButton,
   useGoBack,
 } from '../components/ui';
-import { shareLink } from '../device/share';
 import { useAdDetail } from '../fetch/ads';
-import { toServerUrl } from '../fetch/client';
 import { setMark } from '../fetch/marks';
 import { toPicture } from '../fetch/photos';
 import { t } from '../locales';
@@ -29,21 +28,12 @@ import type { ScreenProps } from '../route-params';
 import { useIsOffline } from '../stores/connection';
 import { useMark, useMarksStore } from '../stores/marks';
 import { recordView, useRecentAd } from '../stores/recents';
-import { showToast } from '../utils/toast';
 
-async function shareAd(card: AdCard): Promise<void> {
-  try {
-    const outcome = await shareLink({
-      title: t('ad.shareTitle', {
-        title: card.title,
-        rent: describeRent(card),
-      }),
-      url: toServerUrl(`/ads/${card.id}`),
-    });
-    if (outcome === 'copied') showToast({ message: t('ad.linkCopied') });
-  } catch {
-    showToast({ message: t('ad.shareFailed') });
-  }
+function shareAd(card: AdCard): Promise<void> {
+  return offerLink({
+    title: t('ad.shareTitle', { title: card.title, rent: describeRent(card) }),
+    path: `/ads/${card.id}`,
+  });
 }
 
 function Notices({ ad }: { ad: AdDetail }): ReactNode {

@@ -21,7 +21,13 @@ import { useAdDetail } from '../fetch/ads';
 import { type Picture, toPicture } from '../fetch/photos';
 import { t } from '../locales';
 import type { ScreenProps } from '../route-params';
-import { space, TOUCH_TARGET, useAppTheme, useColumnWidth } from '../styles';
+import {
+  radius,
+  space,
+  TOUCH_TARGET,
+  useAppTheme,
+  useColumnWidth,
+} from '../styles';
 
 const MAX_ZOOM = 4;
 
@@ -102,7 +108,10 @@ function PhotoViewer({
         <Text
           aria-live="polite"
           variant="titleMedium"
-          style={[styles.counter, { color: colors.onPhoto }]}
+          style={[
+            styles.counter,
+            { color: colors.onPhoto, backgroundColor: colors.photoScrim },
+          ]}
         >
           {t('ad.gallery.counter', { position: index + 1, total })}
         </Text>
@@ -142,12 +151,18 @@ const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
     left: space.sm,
-    right: space.sm + TOUCH_TARGET,
+    right: space.sm,
+    justifyContent: 'space-between',
     flexDirection: 'row',
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  counter: { flex: 1, textAlign: 'center' },
+  counter: {
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+  },
   arrows: {
     position: 'absolute',
     left: 0,

@@ -9,6 +9,8 @@ export type QuestionName = keyof AdProblems;
 /** In the order that they are asked. */
 const STEP_OF_QUESTION: Record<QuestionName, AdStep> = {
   type: 'type',
+  propertyType: 'type',
+  bedrooms: 'type',
   advertiserType: 'type',
   postcode: 'where',
   landlordRegistration: 'where',
@@ -18,8 +20,6 @@ const STEP_OF_QUESTION: Record<QuestionName, AdStep> = {
   billsCovered: 'rent',
   billsEstimatePcm: 'rent',
   roomSize: 'details',
-  propertyType: 'details',
-  bedrooms: 'details',
   bathrooms: 'details',
   furnishing: 'details',
   epcBand: 'details',

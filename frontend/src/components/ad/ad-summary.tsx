@@ -7,11 +7,12 @@ import { radius, space, useAppTheme } from '../../styles';
 import { formatCalendarDate, toCalendarDate } from '../../utils/dates';
 import {
   describeArea,
+  describeHousehold,
   describeRentDetail,
   describeType,
 } from '../cards/card-text';
 import { Icon, type IconName, Tag, TextButton } from '../ui';
-import { MutedText } from './ad-parts';
+import { IconLine, MutedText } from './ad-parts';
 
 const SHORT_DESCRIPTION_LENGTH = 320;
 
@@ -71,6 +72,7 @@ export function AdSummary({ ad, now }: { ad: Ad; now: Date }): ReactNode {
     areaName &&
     postcodeDistrict &&
     describeArea({ areaName, postcodeDistrict });
+  const household = ad.type === 'room' && describeHousehold(ad);
   const rentDetail = rentPcm !== null && describeRentDetail({ ...ad, rentPcm });
 
   return (
@@ -97,6 +99,11 @@ export function AdSummary({ ad, now }: { ad: Ad; now: Date }): ReactNode {
       <MutedText style={styles.subtitle}>
         {[describeType(ad), area].filter(Boolean).join(' · ')}
       </MutedText>
+      {household ? (
+        <View style={styles.household}>
+          <IconLine icon="account-multiple-outline">{household}</IconLine>
+        </View>
+      ) : null}
       <View style={styles.glances}>
         <Glance
           icon="calendar-blank-outline"
@@ -152,6 +159,7 @@ const styles = StyleSheet.create({
   rent: { flexGrow: 1, fontWeight: '700' },
   title: { marginTop: space.xs, fontSize: 20, lineHeight: 26 },
   subtitle: { fontSize: 15 },
+  household: { marginTop: space.xs },
   glances: { flexDirection: 'row', gap: space.sm, marginTop: space.md },
   glance: { flex: 1, padding: 10, borderWidth: 1, borderRadius: radius.button },
   glanceLabel: { marginTop: 6 },

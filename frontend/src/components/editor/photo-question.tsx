@@ -3,9 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { pickPhotos, takePhoto } from '../../device/photos';
-import { retryPhoto } from '../../fetch/draft-sync';
+import { retryPhoto, syncDraft } from '../../fetch/draft-sync';
 import { useDraftPictures } from '../../fetch/photos';
 import { t } from '../../locales';
+import { useIsOffline } from '../../stores/connection';
 import { addDraftPhoto, useDraftActivityStore } from '../../stores/drafts';
 import { radius, space, useAppTheme } from '../../styles';
 import { showToast } from '../../utils/toast';
@@ -20,6 +21,7 @@ type PhotoSource = 'library' | 'camera';
 export function PhotoQuestion(): ReactNode {
   const { colors } = useAppTheme();
   const { draft, getError } = useEditor();
+  const isOffline = useIsOffline();
   const pictures = useDraftPictures(draft.photos);
   const uploads = useDraftActivityStore((state) => state.uploads);
   const [openPhotoId, setOpenPhotoId] = useState<string>();
@@ -37,6 +39,7 @@ export function PhotoQuestion(): ReactNode {
       if (problems[0]) showToast({ message: problems[0] });
       for (const { uri } of photos)
         await addDraftPhoto({ draftId: draft.id, uri });
+      if (photos.length > 0 && !isOffline) void syncDraft(draft.id);
     } catch {
       showToast({ message: t('editor.photos.keepFailed') });
     } finally {

@@ -28,10 +28,9 @@ import {
   toChoices,
 } from './questions';
 
-function BuildingQuestions(): ReactNode {
-  const { draft, reading } = useEditor();
+export function HomeSizeQuestions(): ReactNode {
+  const { draft } = useEditor();
   const isRoom = draft.form.type === 'room';
-  const nation = reading.location?.nation ?? null;
   const propertyTypes = propertyTypeSchema.options.filter(
     (option) =>
       !isRoom || option !== 'studio' || option === draft.form.propertyType,
@@ -50,6 +49,14 @@ function BuildingQuestions(): ReactNode {
         label={t('editor.place.bedrooms')}
         usual={[1, 2, 3, 4]}
       />
+    </>
+  );
+}
+
+function BuildingQuestions(): ReactNode {
+  const nation = useEditor().reading.location?.nation ?? null;
+  return (
+    <>
       <CountQuestion
         name="bathrooms"
         label={t('editor.place.bathrooms')}
@@ -109,7 +116,12 @@ export function PlaceQuestions(): ReactNode {
         values={form.amenities}
         onChange={(amenities) => answer({ amenities })}
       />
-      {isRoom && isBuildingShown && <BuildingQuestions />}
+      {isRoom && isBuildingShown && (
+        <>
+          <HomeSizeQuestions />
+          <BuildingQuestions />
+        </>
+      )}
       {isRoom && !isBuildingShown && (
         <TextButton
           icon="plus"

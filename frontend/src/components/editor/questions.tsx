@@ -212,7 +212,7 @@ export function CountQuestion({
           isSelected={isOther}
           onPress={() => {
             setIsOther(true);
-            if (!isOther) answer({ [name]: Math.max(...usual) + 1 });
+            if (value === null) answer({ [name]: Math.max(...usual) + 1 });
           }}
         />
       </ChipGroup>

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { t } from '../../locales';
 import { FieldMessage, OptionCards } from '../ui';
 import { useEditor } from './editor-context';
+import { HomeSizeQuestions } from './place-questions';
 import { ChoiceQuestion, toChoices } from './questions';
 
 export function TypeStep(): ReactNode {
@@ -52,6 +53,8 @@ export function TypeStep(): ReactNode {
         value={type}
         onChange={chooseType}
       />
+      {/* Asked first, so that the rent step can compare like with like. */}
+      {type === 'whole_property' && <HomeSizeQuestions />}
       <ChoiceQuestion
         name="advertiserType"
         label={t('editor.type.advertiser')}

@@ -119,7 +119,7 @@ export const ad = {
     withProfessionals: 'You would live with other professionals',
     studentsWelcome: 'Students like you are welcome',
     studentsUnwelcome: 'They are not looking for a student',
-    smokeFree: 'It is smoke-free, like you',
+    smokeFree: 'The home is smoke-free',
     smokingHome: 'Smoking is allowed, and you don’t smoke',
     smokersWelcome: 'Smokers like you are welcome',
     smokersUnwelcome: 'They would like a non-smoker',

@@ -23,7 +23,7 @@ export const editor = {
   roomNeeds:
     'Only the date and how many live there are needed. The rest helps the right people find you.',
   wholeNeeds:
-    'The type, bedrooms, EPC, council tax and date are needed. The rest helps the right people find you.',
+    'Only the EPC, council tax and date are needed. The rest helps the right people find you.',
   previewNote: 'This is how seekers will see your ad.',
   keepEditing: 'Keep editing',
   publish: 'Publish',
@@ -199,7 +199,7 @@ export const editor = {
     body: 'Choose which answers to keep. Photos from both are kept.',
     differences: 'Where they differ',
     parts: {
-      type: 'The type of ad or advertiser',
+      type: 'The type of home or advertiser',
       where: 'The postcode or registration',
       rent: 'The rent, deposit or bills',
       details: 'The details, dates or household',
