@@ -24,3 +24,11 @@ overrides:
   'tubemaps>csv-streamify': '-'
   'tubemaps>highland': '-'
   'tubemaps>nomnom': '-'
+
+packageExtensions:
+  # It imports these without declaring them.
+  react-native-zoom-toolkit:
+    peerDependencies:
+      react-native-gesture-handler: '*'
+      react-native-reanimated: '*'
+      react-native-worklets: '*'
