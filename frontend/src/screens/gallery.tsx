@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -83,7 +84,9 @@ function PhotoViewer({
   );
 
   return (
-    <View style={[styles.viewer, { backgroundColor: colors.scrim }]}>
+    <GestureHandlerRootView
+      style={[styles.viewer, { backgroundColor: colors.scrim }]}
+    >
       <StatusBar style="light" />
       <Gallery
         ref={gallery}
@@ -123,7 +126,7 @@ function PhotoViewer({
           onPage={(next) => gallery.current?.setIndex(next)}
         />
       </View>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

@@ -28,7 +28,6 @@ export const editor = {
   keepEditing: 'Keep editing',
   publish: 'Publish',
   saveDraft: 'Save draft',
-  save: 'Save',
   saveChanges: 'Save changes',
   optional: '%{label} (optional)',
   otherNumber: 'Other',
@@ -96,11 +95,8 @@ export const editor = {
     billsEstimate: 'Other bills a month',
   },
   place: {
-    roomTitle: 'The place',
-    wholeTitle: 'The property',
     roomSize: 'Room size',
     propertyType: 'Type of property',
-    homeType: 'The home is a',
     bedrooms: 'Bedrooms',
     bathrooms: 'Bathrooms',
     furnishing: 'Furnishing',
@@ -114,7 +110,6 @@ export const editor = {
     title: 'Dates',
     availableFrom: 'Available from',
     now: 'Now',
-    nextMonth: '1 %{month}',
     minStay: 'Shortest stay, in months',
     maxStay: 'Longest stay, in months',
     noLimit: 'No limit',
@@ -124,7 +119,6 @@ export const editor = {
     partWeekHint: 'Such as Monday to Friday',
   },
   people: {
-    title: 'The people',
     flatmates: 'How many people live there?',
     flatmatesHint: 'Count yourself, but not the new flatmate.',
     flatmatesHintOutside: 'Don’t count the new flatmate.',
@@ -137,11 +131,9 @@ export const editor = {
     pets: 'Pets live there',
     smoking: 'Smoking is allowed',
     notes: 'Life in the house',
-    notesOutside: 'What is the household like?',
     notesHint: 'Routines and interests, but no names.',
   },
   welcome: {
-    title: 'Who is welcome',
     hint: 'Leave any of these blank if you would rather talk it over.',
     genderPreference: 'You would prefer to share with',
     anyone: 'Anyone',
@@ -149,14 +141,11 @@ export const editor = {
     male: 'A man',
   },
   photos: {
-    title: 'Photos',
-    count: '%{count} of %{max}',
     library: 'Add photos',
     camera: 'Camera',
     emptyHint:
       'Add up to %{max} photos. Daylight works best, and seekers want to see the kitchen and bathroom too.',
     hint: '%{count} of %{max}. Tap one to move it, make it the cover or delete it.',
-    preparing: 'Preparing…',
     photo: 'Photo %{position}',
     coverPhoto: 'Photo 1, the cover',
     cover: 'Cover',
@@ -178,7 +167,6 @@ export const editor = {
   },
   words: {
     title: 'Title',
-    suggestion: 'Use “%{title}”',
     suggestedTitle: '%{type} in %{area}',
     description: 'Description',
     descriptionHint: 'The space, the area and who it would suit.',
@@ -212,7 +200,5 @@ export const editor = {
     title: 'This ad was closed or deleted elsewhere',
     body: 'Your answers are still on this phone.',
     restore: 'Keep as a new draft',
-    discard: 'Discard',
-    discardQuestion: 'Discard these answers?',
   },
 };
