@@ -120,6 +120,26 @@ describe('tokens', () => {
     });
   });
 
+  it('tells simultaneous callers apart', async () => {
+    const [first, gone, last] = [
+      await app.signIn(),
+      await app.signIn(),
+      await app.signIn(),
+    ];
+    await gone.delete('/api/auth/token');
+    const replies = await Promise.all(
+      [last, gone, first, last].map((user) =>
+        user.get<Profile>('/api/profile'),
+      ),
+    );
+    expect(replies.map(({ body }) => body.id)).toEqual([
+      last.id,
+      undefined,
+      first.id,
+      last.id,
+    ]);
+  });
+
   it('ends only the session that signs out', async () => {
     const phone = await app.signIn();
     const laptop = await app.signIn({ email: phone.email });

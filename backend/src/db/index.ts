@@ -15,18 +15,21 @@ type Transaction = {
 const transactionStorage = new AsyncLocalStorage<Transaction>();
 let engine: Engine | undefined;
 
-function openEngine(env: Env): Promise<Engine> {
+function openEngine(env: Env, memoryDump?: Blob): Promise<Engine> {
   if (env.databaseUrl)
     return openPostgres({
       url: env.databaseUrl,
       poolSize: env.databasePoolSize,
     });
-  return env.isInMemory ? openInMemory() : openOnDisk(env.dataDir);
+  return env.isInMemory ? openInMemory(memoryDump) : openOnDisk(env.dataDir);
 }
 
-/** Opens and migrates the one database of this process. */
-export async function openDatabase(env: Env): Promise<void> {
-  engine = await openEngine(env);
+/** Opens and migrates the one database of this process. An in-memory one starts from `memoryDump`, if given. */
+export async function openDatabase(
+  env: Env,
+  { memoryDump }: { memoryDump?: Blob } = {},
+): Promise<void> {
+  engine = await openEngine(env, memoryDump);
 }
 
 export async function closeDatabase(): Promise<void> {

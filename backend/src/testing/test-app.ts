@@ -11,6 +11,7 @@ import {
 } from '../db/functions/profiles.ts';
 import { closeDatabase, openDatabase } from '../db/index.ts';
 import { Env, type EnvSource } from '../env.ts';
+import { loadBlankDump } from './blank-dump.ts';
 import { createTestClient, type TestClient } from './test-client.ts';
 import { TestClock } from './test-clock.ts';
 import { createTestDatabase } from './test-database.ts';
@@ -57,7 +58,9 @@ export async function startTestApp({
     ...settings,
   });
   const clock = new TestClock();
-  await openDatabase(env);
+  await openDatabase(env, {
+    memoryDump: env.databaseUrl ? undefined : await loadBlankDump(),
+  });
   const app = await createApp({ env, clock });
   let listening: Promise<string> | undefined;
 

@@ -1,4 +1,5 @@
 import { and, eq, gt, isNull, lt, lte, sql } from 'drizzle-orm';
+import { batched } from '../batched.ts';
 import { getDb, onlyRow, prepareOnce } from '../index.ts';
 import {
   profileTable,
@@ -70,26 +71,31 @@ export async function dbInsertSession({
   ).id;
 }
 
-const sessionUserQuery = prepareOnce((db) =>
+const sessionUsersQuery = prepareOnce((db) =>
   db
-    .select({ id: profileTable.id, premiumUntil: profileTable.premiumUntil })
+    .select({
+      sessionId: sessionTable.id,
+      id: profileTable.id,
+      premiumUntil: profileTable.premiumUntil,
+    })
     .from(sessionTable)
     .innerJoin(profileTable, eq(profileTable.id, sessionTable.userId))
     .where(
       and(
-        eq(sessionTable.id, sql.placeholder('sessionId')),
+        sql`${sessionTable.id} = any(${sql.placeholder('sessionIds')}::uuid[])`,
         isNull(profileTable.deletionRequestedAt),
       ),
     )
-    .prepare('session_user'),
+    .prepare('session_users'),
 );
 
-export async function dbFindSessionUser(
-  sessionId: string,
-): Promise<{ id: string; premiumUntil: Date | null } | undefined> {
-  const [user] = await sessionUserQuery().execute({ sessionId });
-  return user;
-}
+export const dbFindSessionUser = batched(
+  async (sessionIds: readonly string[]) => {
+    const users = await sessionUsersQuery().execute({ sessionIds });
+    const usersBySession = new Map(users.map((user) => [user.sessionId, user]));
+    return sessionIds.map((sessionId) => usersBySession.get(sessionId));
+  },
+);
 
 export async function dbDeleteSession(sessionId: string): Promise<void> {
   await getDb().delete(sessionTable).where(eq(sessionTable.id, sessionId));
