@@ -4,6 +4,7 @@ import { type LabelText, SYMBOL_PIXELS } from './paint-label';
 /** The room kept between one name and the next. */
 const NAME_GAP = 10;
 const HALF_PIN = 16;
+const LARGE_NAME_HEIGHT = 21;
 
 /** Centred on x and y. */
 type Box = Pixel & Size;
@@ -27,12 +28,10 @@ function isClear({
 /** Where a name may stand, from its point, best first. */
 function listOffsets({ width, height, style }: LabelText): Pixel[] {
   if (!style.hasSymbol) {
-    const steps = [
-      0,
-      height / 2,
-      height / 2 + HALF_PIN / 2,
-      height / 2 + HALF_PIN + 1,
-    ];
+    const clearOfPin = height / 2 + HALF_PIN + 1;
+const steps = [0, height / 2, height / 2 + HALF_PIN / 2, clearOfPin];
+// A city is large enough for its name to move further and still be on it.
+if (style.color === 'cityText' && height > LARGE_NAME_HEIGHT) steps.push(clearOfPin + 12, clearOfPin + 24, clearOfPin + 36);
     return steps.flatMap((y) => [
       { x: 0, y },
       { x: 0, y: -y },
