@@ -86,7 +86,13 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
           onOpen={({ id }) => navigation.navigate('Ad', { adId: id })}
         />
         <View style={styles.cities}>
-          <SectionHeading title={t(isEmpty ? 'home.empty' : 'home.cities')} />
+          <SectionHeading
+            title={t(isEmpty ? 'home.empty' : 'home.cities')}
+            action={{
+              label: t('home.browseMap'),
+              onPress: () => openSearch({ criteria: {}, view: 'map' }),
+            }}
+          />
           <CityShortcuts onSearch={openSearch} />
         </View>
         {role !== 'advertiser' && <ActionTiles role={role} />}
@@ -106,6 +112,6 @@ const styles = StyleSheet.create({
   greeting: { marginTop: space.lg },
   headline: { fontWeight: '700' },
   sections: { gap: space.xl, marginTop: space.sm },
-  cities: { gap: space.sm },
+  cities: { gap: space.md },
   feedback: { alignSelf: 'center', marginTop: 'auto' },
 });

@@ -5,18 +5,20 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import { toServerUrl } from '../../fetch/client';
 import { t } from '../../locales';
-import { space, useAppTheme } from '../../styles';
+import { space, TOUCH_TARGET, useAppTheme } from '../../styles';
 import { Icon, type IconName, Tag } from '../ui';
 import type { Badge, Fact } from './card-content';
 
 export function CardPhoto({
   ad: { id, cover },
   badges,
+  isSmall = false,
   style,
   children,
 }: {
   ad: AdCard;
   badges: Badge[];
+  isSmall?: boolean;
   style: StyleProp<ViewStyle>;
   /** Sits along the bottom edge. */
   children?: ReactNode;
@@ -37,7 +39,12 @@ export function CardPhoto({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={styles.badges}>
+      <View
+        style={[
+          styles.badges,
+          isSmall ? styles.smallBadges : styles.besideButtons,
+        ]}
+      >
         {badges.map((badge) => (
           <Tag key={badge.label} {...badge} />
         ))}
@@ -135,6 +142,12 @@ export function CardNote({ note }: { note: string }): ReactNode {
 const styles = StyleSheet.create({
   photo: { justifyContent: 'space-between', gap: space.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  besideButtons: { marginRight: TOUCH_TARGET * 2 },
+  smallBadges: {
+    width: '125%',
+    transform: [{ scale: 0.8 }],
+    transformOrigin: 'top left',
+  },
   bottomEdge: { flexDirection: 'row', gap: space.sm },
   caption: {
     flexShrink: 1,

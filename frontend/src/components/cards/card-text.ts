@@ -1,4 +1,9 @@
-import { type AdCard, formatPounds } from '@flatshare/contract';
+import {
+  type AdCard,
+  formatPounds,
+  type RentPeriod,
+  toWeeklyPence,
+} from '@flatshare/contract';
 import { format } from 'date-fns';
 import { t } from '../../locales';
 import { formatCalendarDate, toCalendarDate } from '../../utils/dates';
@@ -12,16 +17,24 @@ export function describeRent({ rentPcm }: Pick<AdCard, 'rentPcm'>): string {
   return t('card.rentPcm', { amount: formatPounds(rentPcm) });
 }
 
-/** "£300 pw · £650 a bedroom", or nothing where neither applies. */
-export function describeRentDetail({
-  type,
-  rentPcm,
-  rentPw,
-  bedrooms,
-}: Pick<AdCard, 'type' | 'rentPcm' | 'rentPw' | 'bedrooms'>): string {
+/** "£300 pw · £650 a bedroom". A seeker who counts in weeks gets a weekly figure for every ad. */
+export function describeRentDetail(
+  {
+    type,
+    rentPcm,
+    rentPw,
+    bedrooms,
+  }: Pick<AdCard, 'type' | 'rentPcm' | 'rentPw' | 'bedrooms'>,
+  seekerPeriod: RentPeriod = 'month',
+): string {
   const parts: string[] = [];
   if (rentPw !== null) {
     parts.push(t('card.rentPw', { amount: formatPounds(rentPw) }));
+  } else if (seekerPeriod === 'week') {
+    const pence = toWeeklyPence({ pence: rentPcm, period: 'month' });
+    parts.push(
+      t('card.roughRentPw', { amount: formatPounds(roundToPounds(pence)) }),
+    );
   }
   if (type === 'whole_property' && bedrooms !== null && bedrooms > 1) {
     const amount = formatPounds(roundToPounds(rentPcm / bedrooms));

@@ -12,7 +12,7 @@ import { t } from '../../locales';
 import { useIsOffline } from '../../stores/connection';
 import { useMark } from '../../stores/marks';
 import { radius, TOUCH_TARGET, useAppTheme } from '../../styles';
-import { Icon, type IconName } from '../ui';
+import { Icon, type IconName, TextButton } from '../ui';
 
 function MarkButton({
   icon,
@@ -61,18 +61,28 @@ export function MarkButtons({
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { colors } = useAppTheme();
+  const isOffline = useIsOffline();
   const mark = useMark(ad.id);
   const isSaved = mark === 'saved';
   const isHidden = mark === 'hidden';
   return (
     <View style={[styles.row, style]}>
-      <MarkButton
-        icon={isHidden ? 'eye-outline' : 'eye-off-outline'}
-        label={t(isHidden ? 'card.unhide' : 'card.hide')}
-        color={isHidden ? colors.accent : colors.onSurface}
-        isOnPhoto={isOnPhoto}
-        onPress={() => setMark({ ad, mark: isHidden ? 'none' : 'hidden' })}
-      />
+      {isHidden ? (
+        <TextButton
+          label={t('card.unhide')}
+          isDisabled={isOffline}
+          onPress={() => setMark({ ad, mark: 'none' })}
+          style={[styles.unhide, isOnPhoto && { backgroundColor: colors.card }]}
+        />
+      ) : (
+        <MarkButton
+          icon="eye-off-outline"
+          label={t('card.hide')}
+          color={colors.onSurface}
+          isOnPhoto={isOnPhoto}
+          onPress={() => setMark({ ad, mark: 'hidden' })}
+        />
+      )}
       <MarkButton
         icon={isSaved ? 'heart' : 'heart-outline'}
         label={t(isSaved ? 'card.unsave' : 'card.save')}
@@ -93,6 +103,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  unhide: { paddingHorizontal: 4 },
   pressed: { transform: [{ scale: 0.86 }] },
   disabled: { opacity: 0.55 },
 });

@@ -32,7 +32,7 @@ function Row({
   return (
     <AdCardView
       ad={ad}
-      variant="compact"
+      variant={mark === 'saved' ? 'full' : 'compact'}
       note={mark === 'saved' ? note : undefined}
       onPress={onOpenAd}
       style={styles.row}

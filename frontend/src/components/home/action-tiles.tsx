@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { t } from '../../locales';
-import { radius, space, useAppTheme } from '../../styles';
+import { space, useAppTheme } from '../../styles';
 import { Icon, type IconName, PressableCard } from '../ui';
 
 const ICONS = {
@@ -33,14 +33,7 @@ export function ActionTiles({ role }: { role: Role }): ReactNode {
           style={styles.tile}
         >
           <View style={styles.content}>
-            <View
-              style={[
-                styles.icon,
-                { backgroundColor: colors.primaryContainer },
-              ]}
-            >
-              <Icon name={ICONS[screen]} color={colors.primary} />
-            </View>
+            <Icon name={ICONS[screen]} size={28} color={colors.accent} />
             <Text variant="titleMedium">
               {t(`home.actions.${screen}.title`)}
             </Text>
@@ -60,10 +53,5 @@ export function ActionTiles({ role }: { role: Role }): ReactNode {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: space.md },
   tile: { flex: 1 },
-  content: { alignItems: 'flex-start', padding: space.lg },
-  icon: {
-    marginBottom: space.sm,
-    padding: space.sm,
-    borderRadius: radius.segment,
-  },
+  content: { gap: 2, padding: space.md },
 });

@@ -1,34 +1,26 @@
 import { placeToSearchArea } from '@flatshare/contract';
 import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import Svg, { Path } from 'react-native-svg';
 import { toApiProblem } from '../../fetch/client';
 import { fetchBestPlace } from '../../fetch/places';
-import { t } from '../../locales';
 import type { NewSearch } from '../../stores/search';
+import { radius, space, useAppTheme } from '../../styles';
 import { showToast } from '../../utils/toast';
-import { Chip, ChipGroup } from '../ui';
-
-/** The big flatshare cities, with all four nations among them. */
-const CITIES = [
-  'London',
-  'Manchester',
-  'Birmingham',
-  'Leeds',
-  'Bristol',
-  'Glasgow',
-  'Edinburgh',
-  'Cardiff',
-  'Belfast',
-  'Liverpool',
-];
+import { PRESSED_OPACITY } from '../ui';
+import { CITIES, ROOFTOPS } from './cities';
 
 export function CityShortcuts({
   onSearch,
 }: {
   onSearch: (search: NewSearch) => void;
 }): ReactNode {
-  async function searchCity(city: string): Promise<void> {
+  const { colors } = useAppTheme();
+
+  async function searchCity(name: string): Promise<void> {
     try {
-      const place = await fetchBestPlace(city);
+      const place = await fetchBestPlace(name);
       if (place) onSearch({ criteria: { areas: [placeToSearchArea(place)] } });
     } catch (error) {
       showToast({ message: toApiProblem(error).message });
@@ -36,16 +28,54 @@ export function CityShortcuts({
   }
 
   return (
-    <ChipGroup label={t('home.cities')} isLabelHidden>
-      {CITIES.map((city) => (
-        <Chip key={city} label={city} onPress={() => void searchCity(city)} />
+    <View style={styles.grid}>
+      {CITIES.map(({ name, solid, lines }) => (
+        <Pressable
+          key={name}
+          role="button"
+          aria-label={name}
+          onPress={() => void searchCity(name)}
+          style={({ pressed }) => [
+            styles.tile,
+            { backgroundColor: colors.primaryContainer },
+            pressed && { opacity: PRESSED_OPACITY },
+          ]}
+        >
+          <Text
+            variant="titleSmall"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={[styles.name, { color: colors.onPrimaryContainer }]}
+          >
+            {name}
+          </Text>
+          <View aria-hidden style={styles.skyline}>
+            <Svg viewBox="0 0 120 64" width="100%" height="100%">
+              <Path d={ROOFTOPS} fill={colors.accent} opacity={0.2} />
+              <Path d={solid} fill={colors.accent} fillRule="evenodd" />
+              <Path
+                d={lines}
+                fill="none"
+                stroke={colors.accent}
+                strokeWidth={1.5}
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </View>
+        </Pressable>
       ))}
-      <Chip
-        icon="map-outline"
-        label={t('home.browseMap')}
-        isSelected
-        onPress={() => onSearch({ criteria: {}, view: 'map' })}
-      />
-    </ChipGroup>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.button,
+  },
+  name: { paddingTop: space.sm, paddingLeft: 10, fontWeight: '700' },
+  skyline: { width: '100%', aspectRatio: 120 / 64 },
+});

@@ -6,6 +6,7 @@ import { useSearchStore } from '../../stores/search';
 import { space } from '../../styles';
 import { Chip } from '../ui';
 import { listChips, withoutClashes } from './filters/filter-table';
+import { PinSearchedSpotChip } from './my-place';
 
 /** Offered in one tap while their criterion is unset. */
 const SHORTCUTS: Criteria[] = [
@@ -59,6 +60,7 @@ export function FilterBar({
             onRemove={() => patchCriteria(removal)}
           />
         ))}
+        <PinSearchedSpotChip />
         {shortcuts.map(({ label, patch }) => (
           <Chip
             key={label}

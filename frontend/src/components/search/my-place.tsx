@@ -2,12 +2,37 @@ import type { Place, SearchArea } from '@flatshare/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../locales';
-import { useSearchStore } from '../../stores/search';
+import { type MyPlace, useSearchStore } from '../../stores/search';
 import { showToast } from '../../utils/toast';
 import { shortenPlaceLabel } from '../cards/card-text';
-import { Callout, IconAction, ListRow, Screen } from '../ui';
-import { toAreaAround } from './areas';
+import { Callout, Chip, IconAction, ListRow, Screen } from '../ui';
+import { isSpot, toAreaAround } from './areas';
 import { PlaceSearch } from './place-search';
+
+export function pinMyPlace({ label, lat, lng }: MyPlace): void {
+  useSearchStore.getState().setMyPlace({ label, lat, lng });
+  const place = shortenPlaceLabel(label);
+  showToast({ message: t('search.myPlace.pinned', { place }) });
+}
+
+/** Someone who searches around one station, hospital or campus most likely goes there. */
+export function PinSearchedSpotChip(): ReactNode {
+  const { criteria, myPlace, setSort } = useSearchStore();
+  const [area, ...others] = criteria.areas ?? [];
+  if (myPlace || !area || !isSpot(area) || others.length > 0) return null;
+  if (['', t('search.picker.nearMe')].includes(area.label)) return null;
+  const [lng, lat] = area.bbox;
+  return (
+    <Chip
+      icon="map-marker-star-outline"
+      label={t('search.myPlace.pinArea')}
+      onPress={() => {
+        pinMyPlace({ label: area.label, lat, lng });
+        setSort('distance');
+      }}
+    />
+  );
+}
 
 export function MyPlaceRow({
   onSearchNear,
@@ -55,10 +80,8 @@ export function MyPlaceEditor({
 }): ReactNode {
   const { myPlace, setMyPlace } = useSearchStore();
 
-  function pin({ label, lat, lng }: Place): void {
-    setMyPlace({ label, lat, lng });
-    const place = shortenPlaceLabel(label);
-    showToast({ message: t('search.myPlace.pinned', { place }) });
+  function pin(place: Place): void {
+    pinMyPlace(place);
     onPinned?.();
     onClose();
   }

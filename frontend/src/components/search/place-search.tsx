@@ -106,7 +106,6 @@ export function PlaceSearch({
       {hasTyped ? (
         <QueryStates
           query={isStale ? { ...suggestions, data: undefined } : suggestions}
-          loading={null}
           isEmpty={(places) => places.length === 0}
           empty={
             <EmptyState

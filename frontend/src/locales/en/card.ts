@@ -1,6 +1,7 @@
 export const card = {
   rentPcm: '%{amount} pcm',
   rentPw: '%{amount} pw',
+  roughRentPw: 'about %{amount} pw',
   perBedroom: '%{amount} a bedroom',
   billsIncluded: 'Bills included',
   billsExtra: 'Plus bills',
@@ -43,7 +44,7 @@ export const card = {
   boosted: 'Boosted',
   sample: 'Sample',
   earlyContact: 'Early contact',
-  earlyContactUntil: 'until %{time}',
+  earlyContactUntil: 'Early contact until %{time}',
   save: 'Save',
   unsave: 'Remove from saved',
   hide: 'Hide',

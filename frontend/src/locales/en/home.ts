@@ -23,9 +23,9 @@ export const home = {
   recentlyViewed: 'Recently viewed',
 
   actions: {
-    AdEditor: { title: 'Post an ad', hint: 'Let a room or a whole property' },
-    RoomWanted: { title: 'Room wanted', hint: 'Let advertisers come to you' },
-    RoomsWanted: { title: 'Rooms wanted', hint: 'See who is looking near you' },
+    AdEditor: { title: 'Post an ad', hint: 'A room or a whole place' },
+    RoomWanted: { title: 'Room wanted', hint: 'Let advertisers find you' },
+    RoomsWanted: { title: 'Rooms wanted', hint: 'See who is looking' },
   },
   feedback: 'Feedback',
 };

@@ -45,7 +45,7 @@ export const search = {
 
   none: {
     title: 'Nothing matches yet',
-    hint: 'Each of these small changes finds some.',
+    hint: 'Here is what a small change would find.',
     noAlternatives: 'Try a wider area or fewer filters.',
     without: 'Drop “%{labels}”',
     widerArea: 'A wider area',
@@ -58,6 +58,7 @@ export const search = {
     hint: 'See how far each ad is from it',
     explanation:
       'Pin it once. Every ad then shows its straight-line distance, and you can sort by nearest.',
+    pinArea: 'Pin as my place',
     near: 'Near my place',
     change: 'Change my place',
     unpin: 'Unpin my place',

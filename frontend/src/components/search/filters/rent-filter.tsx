@@ -100,6 +100,7 @@ function RentControl({ criteria, onChange }: ControlProps): ReactNode {
           <RentHistogram
             histogram={summary.histogram}
             limits={limits}
+            period={period}
             onChange={(dragged) => {
               setTyped({});
               onChange(dragged);
@@ -137,6 +138,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center' },
   periods: { width: 132 },
-  histogram: { height: 96, justifyContent: 'flex-end' },
+  histogram: { height: 100, justifyContent: 'flex-end' },
   fields: { flexDirection: 'row', gap: space.xl },
 });

@@ -1,4 +1,4 @@
-import type { SearchSummary } from '@flatshare/contract';
+import type { RentPeriod, SearchSummary } from '@flatshare/contract';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, TOUCH_TARGET, useAppTheme } from '../../../styles';
@@ -11,10 +11,12 @@ const THUMB_SIZE = 28;
 export function RentHistogram({
   histogram,
   limits,
+  period,
   onChange,
 }: {
   histogram: SearchSummary['histogram'];
   limits: RentLimits;
+  period: RentPeriod;
   onChange: (limits: RentLimits) => void;
 }): ReactNode {
   const { colors, shadows } = useAppTheme();
@@ -31,7 +33,7 @@ export function RentHistogram({
   function dragTo(pageX: number): void {
     const { limit, left } = drag.current;
     const stop = toStop(pageX - left);
-    const moved = moveLimit({ histogram, limits, limit, stop });
+    const moved = moveLimit({ histogram, limits, limit, stop, period });
     if (moved[limit] !== limits[limit]) onChange(moved);
   }
 

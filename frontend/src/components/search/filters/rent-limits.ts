@@ -9,20 +9,26 @@ import {
   toWeeklyPence,
 } from '@flatshare/contract';
 import { t } from '../../../locales';
+import { roundToPounds } from '../../cards/card-text';
 
 export type RentLimits = Pick<Criteria, 'rentMin' | 'rentMax'>;
 export type TypedLimits = Partial<Record<keyof RentLimits, string>>;
 
-export function formatLimit({
-  pcm,
-  period,
-}: {
-  pcm: number;
-  period: RentPeriod;
-}): string {
-  return formatPounds(
-    period === 'month' ? pcm : toWeeklyPence({ pence: pcm, period: 'month' }),
-  );
+type Limit = { pcm: number; period: RentPeriod };
+
+function toPeriodPence({ pcm, period }: Limit): number {
+  return period === 'month'
+    ? pcm
+    : toWeeklyPence({ pence: pcm, period: 'month' });
+}
+
+export function formatLimit(limit: Limit): string {
+  return formatPounds(toPeriodPence(limit));
+}
+
+/** To the pound: converting between weeks and months leaves pence that nobody chose. */
+export function formatRoughLimit(limit: Limit): string {
+  return formatPounds(roundToPounds(toPeriodPence(limit)));
 }
 
 /** Monthly pence, from an amount in the chosen period or in the one that it names ("150pw"). */
@@ -75,7 +81,7 @@ export function describeRentLimits({
   period,
 }: RentLimits & { period: RentPeriod }): string | undefined {
   const [min, max] = [rentMin, rentMax].map((pcm) =>
-    pcm === undefined ? undefined : formatLimit({ pcm, period }),
+    pcm === undefined ? undefined : formatRoughLimit({ pcm, period }),
   );
   if (!min && !max) return undefined;
   const shape = min && max ? 'between' : min ? 'from' : 'upTo';
@@ -99,20 +105,28 @@ export function getLimitStops({
   };
 }
 
-/** A handle snaps to a bar's edge and stops short of the other. At the far end it sets no limit. */
+/** A handle snaps to a bar's edge, in whole pounds, and stops short of the other. At the far end it sets no limit. */
 export function moveLimit({
   limit,
   stop,
+  period,
   ...slider
-}: Slider & { limit: keyof RentLimits; stop: number }): RentLimits {
+}: Slider & {
+  limit: keyof RentLimits;
+  stop: number;
+  period: RentPeriod;
+}): RentLimits {
   const { stepPence, counts } = slider.histogram;
-  const { low, high } = getLimitStops(slider);
-  if (limit === 'rentMin') {
-    const edge = Math.min(Math.round(stop), Math.ceil(high) - 1);
-    const rentMin = edge > 0 ? edge * stepPence : undefined;
-    return { ...slider.limits, rentMin };
+  const { rentMin = 0, rentMax = Infinity } = slider.limits;
+  const edge = Math.max(
+    limit === 'rentMin' ? 0 : 1,
+    Math.min(Math.round(stop), counts.length),
+  );
+  if (edge === (limit === 'rentMin' ? 0 : counts.length)) {
+    return { ...slider.limits, [limit]: undefined };
   }
-  const edge = Math.max(Math.round(stop), Math.floor(low) + 1);
-  const rentMax = edge < counts.length ? edge * stepPence : undefined;
-  return { ...slider.limits, rentMax };
+  const pence = roundToPounds(toPeriodPence({ pcm: edge * stepPence, period }));
+  const pcm = toMonthlyPence({ pence, period });
+  const isCrossing = limit === 'rentMin' ? pcm >= rentMax : pcm <= rentMin;
+  return isCrossing ? slider.limits : { ...slider.limits, [limit]: pcm };
 }
