@@ -49,6 +49,7 @@ function Card({
   const spokenParts = [
     ad.title,
     describeRent(ad),
+    content.rentDetail,
     content.bills,
     describeType(ad),
     describeArea(ad),
