@@ -23,6 +23,10 @@ async function press(name: string | RegExp): Promise<void> {
   await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+async function pressRow(title: string): Promise<void> {
+  await fireEvent.press(await screen.findByText(title));
+}
+
 beforeEach(() => {
   resetSearchStores();
   jest.mocked(useLocationPermission).mockReturnValue('undetermined');
@@ -33,7 +37,7 @@ it('starts a new search without the last one’s filters', async () => {
   useSearchStore.getState().setCriteria({ noPets: true });
   const { getRoute } = await renderWithApp(PlacePickerScreen);
   await type('head');
-  await press(/^Headingley/);
+  await pressRow('Headingley, Leeds');
 
   expect(useSearchStore.getState().criteria).toEqual({ areas: [buildArea()] });
   expect(getRoute()?.name).toBe('Search');
@@ -45,7 +49,7 @@ it('replaces a drawn area and keeps the filters when editing', async () => {
     .setCriteria({ noPets: true, polygon: [0, 51, 1, 51, 1, 52] });
   await renderWithApp(PlacePickerScreen, EDITING);
   await type('head');
-  await press(/^Headingley/);
+  await pressRow('Headingley, Leeds');
 
   expect(useSearchStore.getState().criteria).toEqual({
     noPets: true,
@@ -76,7 +80,7 @@ it('searches around a blurred position, asked for only on the tap', async () => 
   jest.mocked(findMyLocation).mockResolvedValue({ outcome: 'found', point });
   await renderWithApp(PlacePickerScreen);
   expect(findMyLocation).not.toHaveBeenCalled();
-  await press('Use my location');
+  await pressRow('Use my location');
 
   expect(useSearchStore.getState().criteria.areas).toEqual([
     { label: 'Near me', bbox: [-1.55, 53.801, -1.55, 53.801], radiusMiles: 2 },
@@ -95,7 +99,7 @@ it('stops sorting by distance when my place is unpinned', async () => {
   useSearchStore.setState({ myPlace: buildPlace(), sort: 'distance' });
   await renderWithApp(PlacePickerScreen, EDITING);
   await press('Change my place');
-  await press(/^Unpin/);
+  await pressRow('Unpin my place');
 
   expect(useSearchStore.getState()).toMatchObject({
     myPlace: null,

@@ -1,5 +1,5 @@
 import type { AdCard, SavedSearch } from '@flatshare/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { t } from '../../locales';
 import {
@@ -15,6 +15,7 @@ import { ListRow, SectionHeading } from '../ui';
 import { SavedSearchPanel } from './saved-search-panel';
 
 const MAX_CARD_WIDTH = 340;
+const SEARCHES_SHOWN_AT_FIRST = 3;
 
 export function SavedSearches({
   searches,
@@ -23,11 +24,22 @@ export function SavedSearches({
   searches: SavedSearch[];
   onOpened: () => void;
 }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
   if (searches.length === 0) return null;
+  const shown = [...searches]
+    .sort((one, other) => Number(other.newCount > 0) - Number(one.newCount > 0))
+    .slice(0, isExpanded ? undefined : SEARCHES_SHOWN_AT_FIRST);
+  const showAll = {
+    label: t('home.showAll', { count: searches.length }),
+    onPress: () => setIsExpanded(true),
+  };
   return (
     <View style={styles.section}>
-      <SectionHeading title={t('home.savedSearches')} />
-      {searches.map((search) => (
+      <SectionHeading
+        title={t('home.savedSearches')}
+        action={shown.length < searches.length ? showAll : undefined}
+      />
+      {shown.map((search) => (
         <SavedSearchPanel key={search.id} search={search} onOpened={onOpened} />
       ))}
     </View>

@@ -13,6 +13,7 @@ export const home = {
 
   savedSearches: 'Saved searches',
   savedSearchesFailed: "We couldn't load your saved searches.",
+  showAll: 'Show all %{count}',
   newAds: '%{total} new',
   notify: 'Notify me',
   delete: 'Delete saved search: %{place}',

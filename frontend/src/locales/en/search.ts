@@ -45,7 +45,7 @@ export const search = {
 
   none: {
     title: 'Nothing matches yet',
-    hint: 'Here is what a small change would find.',
+    hint: 'One of these changes would find some.',
     noAlternatives: 'Try a wider area or fewer filters.',
     without: 'Drop “%{labels}”',
     widerArea: 'A wider area',
