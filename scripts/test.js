@@ -93,6 +93,12 @@ const STAGES = [
       'PostgreSQL is not installed, and TEST_DATABASE_URL is not set',
   },
   {
+    ...BACKEND,
+    name: 'faults',
+    title: 'Faults and several servers',
+    command: 'pnpm -C backend test:faults',
+  },
+  {
     ...JEST,
     name: 'app',
     title: 'App tests, as iOS and as Android',
