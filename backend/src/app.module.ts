@@ -10,9 +10,9 @@ import { PlacesModule } from './places/places.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { PurchasesModule } from './purchases/purchases.module.ts';
 import { RealtimeModule } from './realtime/realtime.module.ts';
+import { RoomWantedModule } from './room-wanted/room-wanted.module.ts';
 import { SamplesModule } from './samples/samples.module.ts';
 import { SearchModule } from './search/search.module.ts';
-import { RoomWantedModule } from './room-wanted/room-wanted.module.ts';
 import { SupportModule } from './support/support.module.ts';
 
 @Module({

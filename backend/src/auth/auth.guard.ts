@@ -9,7 +9,7 @@ import { RequestThrottle } from './request-throttle.ts';
 import { SessionsService } from './sessions.service.ts';
 import { IS_PUBLIC } from './viewer.ts';
 
-export function readBearerToken(request: FastifyRequest): string {
+function readBearerToken(request: FastifyRequest): string {
   return (
     /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
   );

@@ -7,7 +7,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Env } from '../env.ts';
 import { MAX_JSON_BYTES, REQUEST_TIMEOUT_MS } from '../limits.ts';
 import { logger } from '../logger.ts';
-import { sendError } from './error.filter.ts';
+import { sendError, sendParserError } from './error.filter.ts';
 import { addSecurityHeaders } from './security-headers.ts';
 import { serveWebApp } from './web-app.ts';
 
@@ -44,6 +44,9 @@ export async function createAdapter(env: Env): Promise<FastifyAdapter> {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: env.trustedProxies.length > 0 && env.trustedProxies,
     skipMiddie: true,
+    // A request that reaches an open connection during shutdown is still served.
+    return503OnClosing: false,
+    clientErrorHandler: sendParserError,
     frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
       sendError(reply, error),
   });

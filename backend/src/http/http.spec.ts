@@ -75,6 +75,14 @@ describe('errors', () => {
     expect(reply).toMatchObject({ status, body: { code } });
   });
 
+  it('explains a URL too long to read', async () => {
+    const reply = await fetch(
+      `${await app.listen()}/api/ads?q=${'a'.repeat(17_000)}`,
+    );
+    expect(reply.status).toBe(431);
+    expect(await reply.json()).toMatchObject({ code: 'too_large' });
+  });
+
   it('takes an empty body labelled as JSON where none is needed', async () => {
     const user = await app.signIn();
     const url = '/api/auth/token';

@@ -67,6 +67,12 @@ function explainRefusal({ status, statusCode, message }: Failure = {}):
       code: 'too_large',
       message: `That is too large. JSON may be up to ${MAX_JSON_BYTES / 1024} kB, and an upload is one photo of up to 10 MB.`,
     });
+  if (refusal === 431)
+    return new ApiError({
+      status: 431,
+      code: 'too_large',
+      message: 'The URL and headers together may be up to 16 kB.',
+    });
   if (refusal === 415 || refusal === 406)
     return new ApiError({
       status: 415,
@@ -88,13 +94,16 @@ export function toApiError(error: unknown): ApiError {
   const causes = listCauses(error);
   const refusal = explainRefusal(causes[0]);
   if (refusal) return refusal;
+  const outage = explainOutage(causes);
+  if (outage) {
+    // Every request fails alike, so a stack for each would only flood the log.
+    logger.error({ cause: causes.at(-1)?.code }, outage.body.code);
+    return outage;
+  }
   logger.error({ error }, 'request failed');
-  return (
-    explainOutage(causes) ??
-    new ApiError({
-      status: 500,
-      code: 'internal_error',
-      message: 'Something went wrong on our side. Please try again.',
-    })
-  );
+  return new ApiError({
+    status: 500,
+    code: 'internal_error',
+    message: 'Something went wrong on our side. Please try again.',
+  });
 }
