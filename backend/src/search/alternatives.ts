@@ -11,6 +11,7 @@ type Name = keyof Criteria;
 const MOST_ALTERNATIVES = 5;
 const PLACE_CRITERIA: Name[] = ['bbox', 'areas', 'polygon'];
 const RADII_MILES = [0.5, 1, 2, 3, 5, 10, 15, 20, 30, MAX_RADIUS_MILES];
+const ROUND_RENT = 25_00;
 const RENT_CHANGES = [
   25_00, 50_00, 100_00, 150_00, 200_00, 300_00, 500_00, 1000_00,
 ];
@@ -38,10 +39,12 @@ function widenPlace(criteria: Criteria): Criteria[] {
 /** Ways to ease one criterion short of dropping it, the smallest first. */
 const EASINGS: Partial<Record<Name, (criteria: Criteria) => Criteria[]>> = {
   rentMax: ({ rentMax = 0 }) =>
-    RENT_CHANGES.map((change) => ({ rentMax: rentMax + change })),
+    RENT_CHANGES.map((change) => ({
+      rentMax: Math.floor((rentMax + change) / ROUND_RENT) * ROUND_RENT,
+    })),
   rentMin: ({ rentMin = 0 }) =>
     RENT_CHANGES.filter((change) => change < rentMin).map((change) => ({
-      rentMin: rentMin - change,
+      rentMin: Math.ceil((rentMin - change) / ROUND_RENT) * ROUND_RENT,
     })),
   moveInWindowDays: ({ moveInWindowDays = 0 }) =>
     WINDOWS_DAYS.filter((days) => days > moveInWindowDays).map((days) => ({

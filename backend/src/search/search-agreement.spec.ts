@@ -62,10 +62,9 @@ it('gives the brute-force answer in the list, on the map and in counts, as ads c
   const ids = [
     ...(await insertLiveAds({
       ownerId: owner.id,
-      ads: await fc.sample(adColumns, {
+      ads: await fc.sample(fc.noBias(adColumns), {
         seed: SEED,
         numRuns: 2500,
-        unbiased: true,
       }),
     })),
     ...(await insertLiveAds({
@@ -74,7 +73,10 @@ it('gives the brute-force answer in the list, on the map and in counts, as ads c
     })),
     ...(await insertLiveAds({
       ownerId: seekers[0].id,
-      ads: await fc.sample(adColumns, { seed: SEED + 1, numRuns: 30 }),
+      ads: await fc.sample(fc.noBias(adColumns), {
+        seed: SEED + 1,
+        numRuns: 30,
+      }),
     })),
   ];
   const ads = new Map(

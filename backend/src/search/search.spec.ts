@@ -259,6 +259,12 @@ describe('alternatives', () => {
     ]);
   });
 
+  it('offers a round rent when the limit came from a weekly one', async () => {
+    await insert([{ rentPcm: 440_00 }]);
+    const [{ criteria }] = await findAlternatives({ rentMax: 173_33 });
+    expect(criteria).toEqual({ rentMax: 450_00 });
+  });
+
   it('keeps what it can when no one change is enough', async () => {
     await insert([{}]);
     expect(
