@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
 import { sql } from 'drizzle-orm';
 import { describeError } from '../logger.ts';
@@ -28,12 +29,11 @@ describe('a transaction', () => {
   });
 
   it('is not used by work that outlives it', async () => {
-    let resume = (): void => {};
-    const resumed = new Promise<void>((resolve) => (resume = resolve));
+    const resumed = new EventEmitter();
     const { later } = await inTransaction(async () => ({
-      later: resumed.then(() => ({ db: getDb() })),
+      later: once(resumed, 'go').then(() => ({ db: getDb() })),
     }));
-    resume();
+    resumed.emit('go');
     expect((await later).db).toBe(getDb());
   });
 });

@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
@@ -63,7 +64,9 @@ export async function createAdapter(env: Env): Promise<FastifyAdapter> {
       maxAge: 3600,
     });
   await fastify.register(compress, {
-    encodings: ['gzip'],
+    // At these levels Brotli takes a third of gzip's time, for the same size.
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 1 },
     // For a page of results, a trip to the thread pool costs more than the compression.
     syncThreshold: 64 * 1024,

@@ -1,7 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
 import type { OpenAPIObject } from '@nestjs/swagger';
 import { MAX_JSON_BYTES, USERS_PER_ADDRESS } from '../limits.ts';
@@ -113,7 +113,7 @@ describe('the web app', () => {
       url: SCRIPT,
       headers: { 'accept-encoding': 'gzip, deflate, br' },
     });
-    expect(String(gunzipSync(bytes))).toBe(SCRIPT_TEXT);
+    expect(String(brotliDecompressSync(bytes))).toBe(SCRIPT_TEXT);
     expect(headers['cache-control']).toContain('immutable');
   });
 
