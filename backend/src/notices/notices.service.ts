@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Notice, NoticeKind } from '@flatshare/contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
@@ -15,6 +16,8 @@ export type { NewNotice };
 /** Keeps a statement well under PostgreSQL's limit on parameters. */
 const BATCH_SIZE = 1000;
 
+const NOTICES_PER_SECOND = 500;
+
 const TOGGLE_FOR_KIND = {
   ad_expiring: 'notifyStaleAds',
   ad_paused: 'notifyStaleAds',
@@ -30,6 +33,11 @@ export function toNotice(row: NoticeRow): Notice {
     count: row.count,
     createdAt: row.createdAt.toISOString(),
   };
+}
+
+/** Notices reach other servers by the same relay as chat, which a job at full speed would swamp. */
+export function restAfterNotices(count: number): Promise<void> {
+  return setTimeout((count * 1000) / NOTICES_PER_SECOND);
 }
 
 /** One upsert cannot touch a row twice. */

@@ -15,7 +15,11 @@ import {
 } from '../db/functions/search.ts';
 import { withJobLock } from '../db/index.ts';
 import type { SavedSearchRow } from '../db/schema/search.ts';
-import { type NewNotice, NoticesService } from '../notices/notices.service.ts';
+import {
+  type NewNotice,
+  NoticesService,
+  restAfterNotices,
+} from '../notices/notices.service.ts';
 import { onlyPublishedAfter, toFilter } from './criteria-filter.ts';
 import { LiveAdsService } from './live-ads.service.ts';
 import { AdIndex } from './read-model/ad-index.ts';
@@ -60,7 +64,9 @@ export class SearchAlertsScheduler {
         afterId,
         limit: SEARCHES_AT_A_TIME,
       });
-      await this.notices.send(await this.match({ searches, newAds }));
+      const notices = await this.match({ searches, newAds });
+      await this.notices.send(notices);
+      await restAfterNotices(notices.length);
       if (searches.length < SEARCHES_AT_A_TIME) break;
       afterId = searches.at(-1)?.id;
     }
