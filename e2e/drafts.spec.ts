@@ -15,12 +15,17 @@ test('a draft comes back after a reload, with half-typed text and unsent photos'
 }) => {
   const owner = await api.signUp();
   const page = await openApp({ user: owner, path: '/post' });
-  await page.route('**/photos?*', (route) => route.abort());
+  await page.route('**/photos?*', (route) =>
+    route.fulfill({
+      status: 400,
+      json: { code: 'refused', message: 'Refused.' },
+    }),
+  );
   await goToStep(page, 'Photos');
   await fill(page, 'Title', 'Sunny');
   await addPhotos(page, 2);
   await expect(
-    page.getByRole('button', { name: 'Retry photo 1' }),
+    page.getByRole('button', { name: 'Retry photo 2' }),
   ).toBeVisible();
 
   await page.reload();
@@ -29,11 +34,12 @@ test('a draft comes back after a reload, with half-typed text and unsent photos'
   );
   await expect(page.locator('img[src^="blob:"]')).toHaveCount(2);
   await expect(
-    page.getByRole('button', { name: 'Retry photo 1' }),
+    page.getByRole('button', { name: 'Retry photo 2' }),
   ).toBeVisible();
 
   await page.unrouteAll();
   await press(page, 'Retry photo 1');
+  await press(page, 'Retry photo 2');
   await expect
     .poll(() => owner.call<MyAds>('GET', 'ads/mine'))
     .toMatchObject({ ads: [{ title: null, photos: [{}, {}] }] });
@@ -83,12 +89,9 @@ test('edits of a live ad wait for Save, and a stale copy asks first', async ({
   await expect(page.getByTestId('own-ad')).toContainText(
     'Changes not public yet',
   );
-  await press(page, 'Continue');
-  await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
-  await page.waitForLoadState('networkidle');
 
   await owner.call('PATCH', `ads/${id}`, { title: 'Written on another phone' });
-  await press(page, 'Save changes');
+  await press(page, 'Continue');
   await expect(
     page.getByText('This ad was changed on another device'),
   ).toBeVisible();

@@ -61,9 +61,8 @@ test('an ad near its pause is confirmed in one tap, and Boost needs premium', as
   await pickFromMenu(page, 'Boost');
   await expect(page).toHaveURL(/upgrade$/);
   await api.makePremium(owner);
-  await page.goto('/my-ads');
-  await page.waitForLoadState('networkidle');
-  await pickFromMenu(page, 'Boost');
-  await confirm(page, 'Boost');
-  await expect(page.getByTestId('own-ad')).toContainText('Boosted');
+  const upgraded = await openApp({ user: owner, path: '/my-ads' });
+  await pickFromMenu(upgraded, 'Boost');
+  await confirm(upgraded, 'Boost');
+  await expect(upgraded.getByTestId('own-ad')).toContainText('Boosted');
 });

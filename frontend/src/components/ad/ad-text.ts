@@ -5,7 +5,6 @@ import {
   type EpcBand,
   isStayAPreference,
   occupationSchema,
-  type PublicProfile,
 } from '@flatshare/contract';
 import { t } from '../../locales';
 import type { IconName } from '../ui';
@@ -128,20 +127,4 @@ export function listPeopleFacts(ad: Ad): AdFact[] {
     ],
     [t('ad.people.registration'), ad.landlordRegistration],
   ]);
-}
-
-export function describeAdvertiser({
-  ageBand,
-  occupation,
-  smoker,
-}: PublicProfile): string {
-  return [
-    ageBand?.replace('-', '–'),
-    occupation &&
-      occupation !== 'other' &&
-      t(`labels.occupation.${occupation}`),
-    smoker !== null && t(smoker ? 'ad.people.smoker' : 'ad.people.nonSmoker'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
 }

@@ -7,9 +7,10 @@ import { useProfile } from '../../fetch/profile';
 import { t } from '../../locales';
 import { radius, space, useAppTheme } from '../../styles';
 import { findHouseholdFit } from '../../utils/household-fit';
+import { describePerson } from '../account/person-text';
 import { Avatar, SectionPanel } from '../ui';
 import { FactGrid, IconLine, MutedText, TwoColumns } from './ad-parts';
-import { describeAdvertiser, listPeopleFacts } from './ad-text';
+import { listPeopleFacts } from './ad-text';
 
 const WELCOMES = ['couples', 'students', 'pets', 'smokers'] as const;
 
@@ -30,7 +31,7 @@ function Advertiser({ ad }: { ad: AdDetail }): ReactNode {
         <View style={styles.fill}>
           <Text variant="titleMedium">{advertiser.displayName}</Text>
           <MutedText>{t('ad.people.memberSince', { role, date })}</MutedText>
-          <MutedText>{describeAdvertiser(advertiser)}</MutedText>
+          <MutedText>{describePerson(advertiser)}</MutedText>
         </View>
       </View>
       {advertiser.about ? (

@@ -72,8 +72,6 @@ export const ad = {
     title: 'The people',
     memberSince: '%{role} · joined %{date}',
     advertiser: 'Advertiser',
-    smoker: 'Smoker',
-    nonSmoker: 'Non-smoker',
     flatmates: 'Living there now',
     flatmateCount: {
       zero: 'Nobody yet',
