@@ -12,6 +12,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { adKeys } from './ads';
 import { api } from './client';
 import { queryClient } from './query-client';
 
@@ -85,6 +86,10 @@ export async function startConversation(
 ): Promise<Conversation> {
   const { data } = await api.post<Conversation>('conversations', opening);
   void refetchAfresh(conversationKeys.all);
+  // An ad names the viewer's conversation about it.
+  void queryClient.invalidateQueries({
+    queryKey: [...adKeys.details, opening.adId],
+  });
   return data;
 }
 

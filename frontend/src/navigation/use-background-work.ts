@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import type { PushTarget } from '../device/push-service';
 import { useDraftSync } from '../fetch/draft-sync';
 import { startLiveUpdates } from '../fetch/live-updates';
+import { useMarksSync } from '../fetch/marks';
 import { watchPurchases } from '../fetch/purchases';
 import { openSavedSearch } from '../fetch/saved-searches';
 import { t } from '../locales';
@@ -30,6 +31,7 @@ export function useBackgroundWork({
   canNavigate: boolean;
 }): void {
   useDraftSync();
+  useMarksSync();
   useEffect(watchPurchases, []);
   useEffect(
     () => (canNavigate ? startLiveUpdates({ open: openTarget }) : undefined),

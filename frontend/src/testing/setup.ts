@@ -28,3 +28,8 @@ jest.mock('expo-notifications', () => ({
 jest.mock('socket.io-client', () => ({
   io: () => require('./fake-socket').fakeSocket,
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

@@ -6,12 +6,6 @@ import { Platform } from 'react-native';
 import { renderWithApp } from '../../testing/render-with-app';
 import { DateField } from './date-field';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 it("opens the system's calendar on the day, and answers with the day picked there", async () => {
   const onChange = jest.fn();
   await renderWithApp(
