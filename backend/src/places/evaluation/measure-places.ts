@@ -11,6 +11,8 @@ import { findMisses, readLabelledQueries } from './labelled-queries.ts';
 const REQUESTS_PER_KIND = 3000;
 
 function megabytesInUse(): number {
+  // Buffers are released a collection later than other objects.
+  globalThis.gc?.();
   globalThis.gc?.();
   const { heapUsed, arrayBuffers } = process.memoryUsage();
   return (heapUsed + arrayBuffers) / 1e6;
@@ -18,12 +20,13 @@ function megabytesInUse(): number {
 
 function timed<Result>(what: string, load: () => Result): Result {
   const megabytesBefore = megabytesInUse();
-  const start = performance.now();
+  const start = process.cpuUsage();
   const result = load();
-  const milliseconds = performance.now() - start;
+  const { user, system } = process.cpuUsage(start);
+  const milliseconds = (user + system) / 1000;
   const megabytes = megabytesInUse() - megabytesBefore;
   console.log(
-    `${what}: ${milliseconds.toFixed(0)} ms, ${megabytes.toFixed(0)} MB`,
+    `${what}: ${milliseconds.toFixed(0)} ms of CPU, ${megabytes.toFixed(0)} MB`,
   );
   return result;
 }

@@ -1,7 +1,9 @@
+import { execFile } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { gunzipSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
 import { parse } from 'csv-parse/sync';
@@ -11,13 +13,13 @@ import {
   type PostcodeTable,
 } from '../tables/postcode-table.ts';
 import { importedPostcodesFile } from '../tables/table-files.ts';
-import { importPostcodes } from './import-postcodes.ts';
 
 // The real download is too large to keep here: these run where it lies beside the checkout.
 const FILES_DIR = fileURLToPath(
   new URL('../../../../../shared/data/', import.meta.url),
 );
 const ZIP = join(FILES_DIR, 'codepo_gb_2025-11.zip');
+const IMPORTER_URL = new URL('import-postcodes.ts', import.meta.url);
 const IMPORT_TIMEOUT_MS = 600_000;
 
 (existsSync(ZIP) ? describe : describe.skip)('the real Code-Point Open', () => {
@@ -26,7 +28,14 @@ const IMPORT_TIMEOUT_MS = 600_000;
 
   beforeAll(async () => {
     dataDir = mkdtempSync(join(tmpdir(), 'import-'));
-    await importPostcodes({ file: ZIP, dataDir, report: () => undefined });
+    // In a process of its own, as Jest's sandbox makes such work ten times slower.
+    await promisify(execFile)(process.execPath, [
+      '--experimental-strip-types',
+      '--input-type=module',
+      '--eval',
+      `const { importPostcodes } = await import(${JSON.stringify(IMPORTER_URL)});
+      await importPostcodes({ ...${JSON.stringify({ file: ZIP, dataDir })}, report() {} });`,
+    ]);
     table = loadPostcodeTable(importedPostcodesFile(dataDir));
   }, IMPORT_TIMEOUT_MS);
   afterAll(() => rmSync(dataDir, { recursive: true }));
