@@ -17,7 +17,7 @@ const DATABASE_AWAY_CODE =
 /** The pg driver gives these no code. */
 const DATABASE_AWAY_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Client (has encountered a connection error|was closed)|The database is not open)/;
-const DISK_FULL_CODE = /^(ENOSPC|EDQUOT|53100)$/;
+const DISK_FULL_CODE = /^(ENOSPC|EDQUOT|EFBIG|53100)$/;
 /** A deadlock or a clash of transactions: nothing was stored, and a second try will do. */
 const CLASH_CODE = /^(40001|40P01)$/;
 
