@@ -22,6 +22,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
 import { Replies } from '../http/replies.ts';
+import { TakesPhoto } from '../http/takes-photo.ts';
 import { toPhoto } from '../photos/image-urls.ts';
 import { readUploadedPhoto } from '../photos/read-uploaded-photo.ts';
 import { RateLimiter } from '../rate-limiter.ts';
@@ -36,6 +37,7 @@ export class AdPhotosController {
   ) {}
 
   @Post('photos')
+  @TakesPhoto()
   @Replies({ status: 201, schema: photoSchema })
   async addPhoto(
     @CurrentViewer() viewer: Viewer,
