@@ -5,6 +5,7 @@ import {
 } from '@flatshare/contract';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   jsonb,
@@ -40,6 +41,8 @@ export const conversationTable = pgTable(
     advertiserId: participant(),
     startedBy: participant(),
     blockedBy: participant(),
+    /** The person whom `blockedBy` blocked has blocked them in turn. */
+    isBlockMutual: boolean().notNull().default(false),
     lastPosition: integer().notNull().default(0),
     lastMessageAt: createdAtColumn(),
     createdAt: createdAtColumn(),

@@ -1,0 +1,1 @@
+ALTER TABLE "conversation" ADD COLUMN "is_block_mutual" boolean DEFAULT false NOT NULL;
