@@ -100,6 +100,10 @@ export function CardPager({
             Math.max(0, Math.round(nativeEvent.contentOffset.x / width)),
           )
         }
+        // iOS stays scrolled past the end when the last card is hidden.
+        onContentSizeChange={() => {
+          if (scrolledTo > index) turnTo(index);
+        }}
         onEndReached={onEndReached}
         onEndReachedThreshold={3}
         renderItem={({ item: adId, index: page }) => (

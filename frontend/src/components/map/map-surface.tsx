@@ -28,6 +28,8 @@ import { getGoogleStyle } from './google-style';
 import type { MapSurfaceProps } from './surface-props';
 
 const MOVE_MS = 350;
+/** Apple's map takes its limit as a height in metres. This is about MIN_ZOOM. */
+const APPLE_ZOOM_RANGE = { maxCenterCoordinateDistance: 5_000_000 };
 
 /** Google's map crashes on iOS without a key, so there Apple's stands in. */
 function usesGoogle(): boolean {
@@ -121,6 +123,7 @@ export function MapSurface({
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       minZoomLevel={usesGoogle() ? MIN_ZOOM : undefined}
       maxZoomLevel={usesGoogle() ? MAX_ZOOM : undefined}
+      cameraZoomRange={usesGoogle() ? undefined : APPLE_ZOOM_RANGE}
       scrollEnabled={!isStatic}
       zoomEnabled={!isStatic}
       rotateEnabled={false}
@@ -142,7 +145,7 @@ export function MapSurface({
           coordinates={outline.map(toLatLng)}
           strokeColor={colors.areaLine}
           strokeWidth={2}
-          fillColor={isStatic ? colors.circleFill : colors.areaFill}
+          fillColor={isStatic ? colors.circleFill : 'transparent'}
         />
       ))}
       {children}

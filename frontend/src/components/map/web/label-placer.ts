@@ -29,9 +29,10 @@ function isClear({
 function listOffsets({ width, height, style }: LabelText): Pixel[] {
   if (!style.hasSymbol) {
     const clearOfPin = height / 2 + HALF_PIN + 1;
-const steps = [0, height / 2, height / 2 + HALF_PIN / 2, clearOfPin];
-// A city is large enough for its name to move further and still be on it.
-if (style.color === 'cityText' && height > LARGE_NAME_HEIGHT) steps.push(clearOfPin + 12, clearOfPin + 24, clearOfPin + 36);
+    const steps = [0, height / 2, height / 2 + HALF_PIN / 2, clearOfPin];
+    // A city is large enough for its name to move further and still be on it.
+    if (style.color === 'cityText' && height > LARGE_NAME_HEIGHT)
+      steps.push(clearOfPin + 12, clearOfPin + 24, clearOfPin + 36);
     return steps.flatMap((y) => [
       { x: 0, y },
       { x: 0, y: -y },

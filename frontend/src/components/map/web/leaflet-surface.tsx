@@ -24,6 +24,13 @@ const FURTHEST_BOUNDS = L.latLngBounds([38, -32], [69, 26]);
 
 type LeafletParts = { map: L.Map; labels: LabelLayer; addMarker: AddMarker };
 
+/** Leaflet rounds a shape's corners to whole pixels, which makes a small circle wobble. */
+class SmoothMap extends L.Map {
+  override latLngToLayerPoint(point: L.LatLngExpression): L.Point {
+    return this.project(point).subtract(this.getPixelOrigin());
+  }
+}
+
 function createMap({
   container,
   camera,
@@ -33,7 +40,7 @@ function createMap({
   camera: Camera;
   isStatic: boolean;
 }): LeafletParts {
-  const map = L.map(container, {
+  const map = new SmoothMap(container, {
     center: camera.center,
     zoom: camera.zoom,
     minZoom: MIN_ZOOM,
@@ -153,7 +160,8 @@ export function LeafletSurface({
         L.polygon(outline, {
           color: colors.areaLine,
           weight: 2,
-          fillColor: isStatic ? colors.circleFill : colors.areaFill,
+          fillColor: colors.circleFill,
+          fill: isStatic,
           fillOpacity: 1,
           smoothFactor: 0,
           interactive: false,
