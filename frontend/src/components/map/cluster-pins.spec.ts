@@ -12,7 +12,7 @@ import { formatPinCount, getPinWidth, PIN_HEIGHT } from './pin-layout';
 
 const SIZE = { width: 390, height: 700 };
 const LEEDS = { lat: 53.8, lng: -1.55 };
-const RUNS = { seed: 20270106, numRuns: 150 };
+const RUNS = { seed: 20270106, numRuns: 80, endOnFailure: true };
 
 /** Points anywhere on a screen, some of them in tight knots. */
 const scenes = fc

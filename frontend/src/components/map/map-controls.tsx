@@ -70,6 +70,7 @@ export function MapPill({
   return (
     <Pressable
       role="button"
+      aria-label={label}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     >

@@ -43,7 +43,7 @@ describe('trailToPolygon', () => {
           expect(criteriaSchema.safeParse({ polygon }).error).toBeUndefined();
         },
       ),
-      { seed: 7, numRuns: 25 },
+      { seed: 7, numRuns: 25, endOnFailure: true },
     );
   });
 

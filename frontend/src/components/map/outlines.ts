@@ -63,7 +63,8 @@ export function trailToPolygon({
   let tolerance = FINEST_TOLERANCE_PIXELS;
   let corners = simplify(trail, tolerance, true);
   while (corners.length > MAX_POLYGON_POINTS) {
-    tolerance *= 1.5;
+    // Small steps, as one large one can flatten a scribble to a line.
+    tolerance *= 1.1;
     corners = simplify(corners, tolerance, true);
   }
   if (getSweptArea(corners) < SMALLEST_DRAWING_PIXELS ** 2) return undefined;

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
+import type { TestInstance } from 'test-renderer';
 import type { LocationPermission } from '../../device/location';
 import { showMark, useMarksStore } from '../../stores/marks';
 import { useSearchStore } from '../../stores/search';
@@ -18,6 +19,10 @@ import { renderWithApp } from '../../testing/render-with-app';
 import { SearchMap } from './search-map';
 
 jest.mock('expo-location');
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: { expoConfig: {} },
+}));
 jest.mock('react-native-maps', () => require('../../testing/fake-maps'));
 
 const LEEDS: Criteria = {
@@ -94,11 +99,7 @@ describe('the native map', () => {
   it.each([true, false])(
     'is Google’s, but on iOS only with a key (key: %s)',
     async (hasIosMapsKey) => {
-      jest.replaceProperty(Constants, 'expoConfig', {
-        name: '',
-        slug: '',
-        extra: { hasIosMapsKey },
-      });
+      Constants.expoConfig!.extra = { hasIosMapsKey };
       await showMap();
       const isGoogle = hasIosMapsKey || Platform.OS === 'android';
       expect(screen.getByTestId('map-surface').props.provider).toBe(
@@ -109,7 +110,8 @@ describe('the native map', () => {
 
   it('stops snapshotting a marker once it is laid out, and starts again when its look changes', async () => {
     await showMap();
-    await fireEvent(await screen.findByText('£650'), 'layout');
+    const [look] = (await findButton('£650 a month')).children;
+    await fireEvent(look as TestInstance, 'layout');
     expect(await findButton('£650 a month')).toHaveProp(
       'tracksViewChanges',
       false,
