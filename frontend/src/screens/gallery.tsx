@@ -45,7 +45,8 @@ function FittedPhoto({
   const [aspectRatio, setAspectRatio] = useState(4 / 3);
   return (
     <Image
-      alt={label}
+      accessible
+      accessibilityLabel={label}
       source={picture.uri}
       placeholder={{ blurhash: picture.blurhash }}
       contentFit="contain"

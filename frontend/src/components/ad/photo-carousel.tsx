@@ -107,7 +107,7 @@ export function PhotoCarousel({
             {/* Only the neighbours load, so a dozen photos cost no data until they are swiped to. */}
             {Math.abs(position - index) <= 1 && (
               <Image
-                alt=""
+                accessibilityLabel=""
                 source={uri}
                 placeholder={blurhash && { blurhash }}
                 transition={150}

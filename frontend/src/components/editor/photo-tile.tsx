@@ -42,7 +42,7 @@ export function PhotoTile({
         style={({ pressed }) => [styles.fill, pressed && styles.pressed]}
       >
         <Image
-          alt=""
+          accessibilityLabel=""
           source={picture.thumbnailUri}
           placeholder={picture.blurhash && { blurhash: picture.blurhash }}
           style={styles.fill}

@@ -67,7 +67,7 @@ export function OwnAdSummary({
       <View style={[styles.cover, { backgroundColor: colors.surfaceVariant }]}>
         {cover ? (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={cover.thumbnailUri}
             placeholder={cover.blurhash && { blurhash: cover.blurhash }}
             recyclingKey={cover.id}
