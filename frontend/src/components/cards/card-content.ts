@@ -88,7 +88,7 @@ export function getFacts({
   }
   if (myPlace) {
     const text = t(isRough ? 'card.roughlyFromMyPlace' : 'card.fromMyPlace', {
-      miles: describeMiles(milesBetween(ad, myPlace)),
+      miles: describeMiles(Math.max(0.1, milesBetween(ad, myPlace))),
       place: shortenPlaceLabel(myPlace.label),
     });
     facts.distance = { icon: 'map-marker-star-outline', text };

@@ -5,6 +5,8 @@ import { t } from '../../locales';
 import { radius, space, TOUCH_TARGET, useAppTheme } from '../../styles';
 import { Icon, PRESSED_OPACITY } from '../ui';
 
+const FITS_ONE_LINE = 18;
+
 /** Looks like the search field that it opens. */
 export function WhereButton({
   place,
@@ -26,7 +28,11 @@ export function WhereButton({
       ]}
     >
       <Icon name="magnify" size={20} color={colors.accent} />
-      <Text variant="titleMedium" numberOfLines={1} style={styles.place}>
+      <Text
+        variant={place.length > FITS_ONE_LINE ? 'labelLarge' : 'titleMedium'}
+        numberOfLines={2}
+        style={styles.place}
+      >
         {place}
       </Text>
     </Pressable>
@@ -42,5 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.button,
   },
-  place: { flex: 1 },
+  place: { flex: 1, lineHeight: 19 },
 });

@@ -38,7 +38,7 @@ export const filters = {
     days: '±%{days} days',
     now: 'Now',
     by: 'Move in by %{date}',
-    around: 'Move in %{date} ± %{days} days',
+    around: 'Move in %{date} ±%{days} days',
   },
   stayMonths: {
     title: 'Length of stay',

@@ -50,14 +50,6 @@ export const FILTERS: Record<FilterSection, Filter[]> = {
     rentFilter,
     flagFilter({ key: 'billsIncluded', icon: 'receipt-text-check-outline' }),
     moveInFilter,
-    choiceFilter({
-      key: 'stayMonths',
-      options: STAYS_IN_MONTHS.map((count) => ({
-        value: count,
-        label: t('filters.stayMonths.months', { count }),
-      })),
-      describe: (count) => t('filters.stayMonths.chip', { count }),
-    }),
     listFilter({
       key: 'roomSizes',
       onlyFor: 'room',
@@ -68,6 +60,14 @@ export const FILTERS: Record<FilterSection, Filter[]> = {
       name: 'bedrooms',
       onlyFor: 'whole_property',
       bands: countBands({ from: 1, to: 5 }),
+    }),
+    choiceFilter({
+      key: 'stayMonths',
+      options: STAYS_IN_MONTHS.map((count) => ({
+        value: count,
+        label: t('filters.stayMonths.months', { count }),
+      })),
+      describe: (count) => t('filters.stayMonths.chip', { count }),
     }),
     listFilter({
       key: 'propertyTypes',
