@@ -225,7 +225,7 @@ test('saved and recent ads show after a cold start with no server', async ({
 test.describe('among many ads', () => {
   test.use({ sampleAds: 70 });
 
-  test('pages to the end with no ad twice, and keeps its place behind an ad and the map', async ({
+  test('pages to the last ad, and keeps its place behind an ad and the map', async ({
     api,
     openApp,
   }) => {

@@ -4,9 +4,9 @@ import {
   keptMarkSchema,
 } from '@flatshare/contract';
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { CardList } from '../components/cards/card-list';
 import { loadMore, PagingFooter } from '../components/cards/card-list-parts';
 import { MarkedAdRow } from '../components/cards/marked-ad-row';
 import {
@@ -67,7 +67,7 @@ function MarkedList({
       }
     >
       {(data) => (
-        <FlashList
+        <CardList
           testID={`${mark}-list`}
           data={data}
           keyExtractor={({ adId }) => adId}
@@ -75,8 +75,6 @@ function MarkedList({
           renderItem={({ item }) => (
             <MarkedAdRow {...item} mark={mark} onOpenAd={onOpenAd} />
           )}
-          // It would keep a newly saved ad above the top edge.
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={() => loadMore(query)}
           refreshing={isRefreshing}
           onRefresh={() => void refresh()}

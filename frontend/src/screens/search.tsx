@@ -11,7 +11,7 @@ import { toLinkParams, toLinkQuery } from '../components/search/search-link';
 import { describeWhere } from '../components/search/search-text';
 import { useSearchLink } from '../components/search/use-search-link';
 import { WhereButton } from '../components/search/where-button';
-import { IconAction, Screen, TopBar } from '../components/ui';
+import { Callout, IconAction, Screen, TopBar } from '../components/ui';
 import { t } from '../locales';
 import type { ScreenProps } from '../route-params';
 import { recordSearch } from '../stores/recents';
@@ -19,7 +19,7 @@ import { useSearchStore } from '../stores/search';
 
 export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   const { navigation } = props;
-  useSearchLink(props);
+  const { isDamaged, dismissDamage } = useSearchLink(props);
   const isFocused = useIsFocused();
   const { criteria, sort, view, myPlace, newSince } = useSearchStore();
   const place = describeWhere(criteria);
@@ -79,6 +79,13 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
         </>
       }
     >
+      {isDamaged && (
+        <Callout
+          tone="warning"
+          message={t('search.link.damaged')}
+          action={{ label: t('common.close'), onPress: dismissDamage }}
+        />
+      )}
       <ResultsList
         key={JSON.stringify(request)}
         request={request}

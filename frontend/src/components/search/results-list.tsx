@@ -1,7 +1,6 @@
 import type { AdCard } from '@flatshare/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +15,7 @@ import { useIsOffline } from '../../stores/connection';
 import { useMarksStore } from '../../stores/marks';
 import { space } from '../../styles';
 import { AdCardView } from '../cards/ad-card-view';
+import { CardList } from '../cards/card-list';
 import {
   CardSkeletons,
   loadMore,
@@ -44,8 +44,6 @@ export function ResultsList({
   const isOffline = useIsOffline();
   const insets = useSafeAreaInsets();
   const query = useResults({ ...request, isEnabled: isShown && isFocused });
-  const listRef = useRef<FlashListRef<AdCard>>(null);
-  const topIndex = useRef(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
   // Saving leaves this array as it was, so only hiding redraws the list.
   const ads = useMarksStore(
@@ -67,17 +65,12 @@ export function ResultsList({
     setIsRefreshing(false);
   }
 
-  function restorePlace(): void {
-    const index = Math.min(topIndex.current, ads.length - 1);
-    if (index > 0) void listRef.current?.scrollToIndex({ index });
-  }
-
-  if (!isShown) return null;
+  if (!isShown && !query.data) return null;
   return (
     <QueryStates query={query} loading={<CardSkeletons />}>
       {() => (
-        <FlashList
-          ref={listRef}
+        <CardList
+          isShown={isShown}
           testID="results-list"
           data={ads}
           keyExtractor={({ id }) => id}
@@ -90,12 +83,6 @@ export function ResultsList({
               style={styles.card}
             />
           )}
-          // It would keep an unhidden or newly published first card above the top edge.
-          maintainVisibleContentPosition={{ disabled: true }}
-          onLoad={restorePlace}
-          onScroll={() => {
-            topIndex.current = listRef.current?.getFirstVisibleIndex() ?? 0;
-          }}
           onEndReached={() => loadMore(query)}
           onEndReachedThreshold={2}
           refreshing={isRefreshing}

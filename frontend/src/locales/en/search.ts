@@ -12,7 +12,7 @@ export const search = {
   link: {
     copied: 'Link copied.',
     failed: "We couldn't share that link.",
-    damaged: 'That link is damaged, so here is the whole UK.',
+    damaged: 'That link is damaged, so its search could not be opened.',
   },
 
   where: {

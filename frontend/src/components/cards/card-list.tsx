@@ -1,0 +1,48 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
+import { Platform } from 'react-native';
+
+/** A list of cards that comes back where it was left. */
+export function CardList<Item>({
+  isShown = true,
+  ...list
+}: FlashListProps<Item> & { isShown?: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const place = useRef({ index: 0, viewOffset: 0 });
+
+  // A browser gives a covered screen no size, and FlashList would measure every card as nothing.
+  if (!isShown || (Platform.OS === 'web' && !isFocused)) return null;
+
+  function rememberPlace(offset: number): void {
+    if (!listRef.current || !navigation.isFocused()) return;
+    const index = listRef.current.getFirstVisibleIndex();
+    const top = listRef.current.getLayout(index)?.y ?? offset;
+    place.current = { index, viewOffset: offset - top };
+  }
+
+  function restorePlace(): void {
+    const { viewOffset } = place.current;
+    const index = Math.min(place.current.index, (list.data?.length ?? 0) - 1);
+    if (index > 0 || (index === 0 && viewOffset > 0)) {
+      void listRef.current?.scrollToIndex({ index, viewOffset });
+    }
+  }
+
+  return (
+    <FlashList
+      {...list}
+      ref={listRef}
+      // It would keep a first card that has just been added above the top edge.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onLoad={restorePlace}
+      onScroll={({ nativeEvent }) => rememberPlace(nativeEvent.contentOffset.y)}
+    />
+  );
+}
