@@ -7,6 +7,8 @@ import {
 import { type ReactNode, useRef } from 'react';
 import { Platform } from 'react-native';
 
+const MAX_JUMPS = 4;
+
 /** A list of cards that comes back where it was left. */
 export function CardList<Item>({
   isShown = true,
@@ -27,11 +29,17 @@ export function CardList<Item>({
     place.current = { index, viewOffset: offset - top };
   }
 
-  function restorePlace(): void {
+  // Cards are measured as they come into view, which moves the target, so one jump can fall short.
+  async function restorePlace(): Promise<void> {
     const { viewOffset } = place.current;
     const index = Math.min(place.current.index, (list.data?.length ?? 0) - 1);
-    if (index > 0 || (index === 0 && viewOffset > 0)) {
-      void listRef.current?.scrollToIndex({ index, viewOffset });
+    if (index < 0 || (index === 0 && viewOffset <= 0)) return;
+    let lastTop: number | undefined;
+    for (let jump = 0; jump < MAX_JUMPS; jump++) {
+      const top = listRef.current?.getLayout(index)?.y;
+      if (top === lastTop) return;
+      lastTop = top;
+      await listRef.current?.scrollToIndex({ index, viewOffset });
     }
   }
 
@@ -41,7 +49,7 @@ export function CardList<Item>({
       ref={listRef}
       // It would keep a first card that has just been added above the top edge.
       maintainVisibleContentPosition={{ disabled: true }}
-      onLoad={restorePlace}
+      onLoad={() => void restorePlace()}
       onScroll={({ nativeEvent }) => rememberPlace(nativeEvent.contentOffset.y)}
     />
   );
