@@ -31,7 +31,8 @@ import { readJestReport, readPlaywrightReport, tally } from './lib/tally.js';
 
 const REPORT_FILE = fromRoot('.toolchain', 'test-report.json');
 const JEST = {
-  args: ['--json', `--outputFile=${REPORT_FILE}`],
+  // A test that times out can leave a connection open, and Jest would wait on it for ever.
+  args: ['--forceExit', '--json', `--outputFile=${REPORT_FILE}`],
   readReport: readJestReport,
 };
 const BACKEND = {

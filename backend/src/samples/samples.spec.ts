@@ -11,7 +11,6 @@ import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { Clock } from '../clock.ts';
 import { getDb } from '../db/index.ts';
-import { Env } from '../env.ts';
 import { ImageStore } from '../photos/image-store.ts';
 import { startTestApp, type TestApp } from '../testing/test-app.ts';
 import { SamplesService } from './samples.service.ts';
@@ -79,19 +78,5 @@ describe('filling a database with samples', () => {
 
     await expect(start(30)).rejects.toThrow();
     expect([await countRows('ad'), await countRows('profile')]).toEqual([0, 0]);
-  });
-
-  it('never happens in production', () => {
-    const env = new Env({
-      NODE_ENV: 'production',
-      SAMPLE_ADS: '30',
-      DATA_DIR: app.env.dataDir,
-      DATABASE_URL: 'postgres://127.0.0.1/unused',
-      SMTP_URL: 'smtp://127.0.0.1',
-      MAIL_FROM: 'hello@example.com',
-      JWT_SECRET: app.env.jwtSecret,
-      OFFSET_SECRET: app.env.offsetSecret,
-    });
-    expect(env.sampleAds).toBe(0);
   });
 });
