@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const idSchema = z.uuid();
+/** In lower case, as the database gives ids back, so that they also compare as text. */
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** A day with no time or zone, so that it reads the same everywhere. */

@@ -62,6 +62,7 @@ export const conversationSchema = z.object({
   lastMessage: messageSchema.nullable(),
   lastMessageAt: timestampSchema,
   unreadCount: z.int(),
+  /** Where both have blocked, each sees their own id. */
   blockedBy: idSchema.nullable(),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
@@ -109,7 +110,7 @@ export type ClientEvents = {
 
 export type ServerEvents = {
   'message.new': (message: Message) => void;
-  /** `blockedBy` is null when a block is lifted. */
+  /** `blockedBy` is null once no block is left. */
   'conversation.blocked': (change: {
     conversationId: string;
     blockedBy: string | null;

@@ -88,10 +88,8 @@ export function parseTypedMoney(typed: string): TypedMoney {
   if (pounds === undefined) return { problem: explainUnreadableAmount(amount) };
   const pence =
     Number(pounds.replace(/\D/g, '')) * 100 + Number(pennies.padEnd(2, '0'));
-  const problem = penceSchema.safeParse(pence).success
-    ? undefined
-    : 'That amount is too large.';
-  if (problem) return { problem };
+  if (!penceSchema.safeParse(pence).success)
+    return { problem: 'That amount is too large.' };
   return period ? { pence, period } : { pence };
 }
 

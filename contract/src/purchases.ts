@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { textSchema } from './common.ts';
+import { idSchema, textSchema } from './common.ts';
 
 export const PREMIUM_PRODUCT_IDS = ['premium_week', 'premium_month'] as const;
 export const productIdSchema = z.enum(PREMIUM_PRODUCT_IDS);
@@ -13,7 +13,7 @@ export type ReceiptSubmission = z.infer<typeof receiptSubmissionSchema>;
 /** What the local `Billing` grants, as JSON. Production refuses it. */
 export const testReceiptSchema = z.object({
   store: z.literal('test'),
-  transactionId: z.uuid(),
+  transactionId: idSchema,
   productId: productIdSchema,
   purchasedAt: z.iso.datetime(),
 });
