@@ -34,7 +34,7 @@ import { ConversationsService } from './conversations.service.ts';
 import { toConversation, toMessage } from './present-conversation.ts';
 
 export const INBOX_PAGE_SIZE = 30;
-export const MESSAGES_PAGE_SIZE = 50;
+const MESSAGES_PAGE_SIZE = 50;
 
 @Controller('conversations')
 export class ConversationsController {
@@ -59,7 +59,9 @@ export class ConversationsController {
       }),
     });
     return {
-      conversations: rows.map(toConversation),
+      conversations: rows.map((row) =>
+        toConversation({ row, viewerId: viewer.id }),
+      ),
       unreadTotal: await dbCountUnread(viewer.id),
       nextCursor,
     };
@@ -83,7 +85,7 @@ export class ConversationsController {
   ): Promise<Conversation> {
     const row = await dbFindInboxRow({ conversationId: id, userId: viewer.id });
     if (!row) throw notFound();
-    return toConversation(row);
+    return toConversation({ row, viewerId: viewer.id });
   }
 
   @Get(':id/messages')

@@ -4,6 +4,7 @@ import {
   type Message,
   type NewConversation,
   type OutgoingMessage,
+  PUBLIC_AD_STATUSES,
 } from '@flatshare/contract';
 import { Injectable } from '@nestjs/common';
 import { subHours } from 'date-fns';
@@ -32,7 +33,7 @@ import { dbFindRoomWantedAuthor } from '../db/functions/room-wanted.ts';
 import { inTransaction } from '../db/index.ts';
 import { RateLimiter } from '../rate-limiter.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
-import { toMessage } from './present-conversation.ts';
+import { toBlocker, toMessage } from './present-conversation.ts';
 import { refusal } from './refusals.ts';
 
 type Sending = OutgoingMessage & { senderId: string };
@@ -110,13 +111,17 @@ export class ConversationsService {
       if (!otherId) return;
 
       await dbLockPair({ userId, otherId });
-      const changedIds = await dbSetPairBlocked({ userId, otherId, isBlocked });
-      for (const conversationId of changedIds)
-        this.realtime.emit({
-          userIds: [userId, otherId],
-          event: 'conversation.blocked',
-          payload: { conversationId, blockedBy: isBlocked ? userId : null },
-        });
+      const changed = await dbSetPairBlocked({ userId, otherId, isBlocked });
+      for (const row of changed)
+        for (const viewerId of [userId, otherId])
+          this.realtime.emit({
+            userIds: [viewerId],
+            event: 'conversation.blocked',
+            payload: {
+              conversationId: row.id,
+              blockedBy: toBlocker({ conversation: row, viewerId }),
+            },
+          });
     });
   }
 
@@ -128,8 +133,7 @@ export class ConversationsService {
   }: Approach & { adId: string; seekerId: string }): Promise<string> {
     const now = this.clock.now();
     const isSeeker = seekerId === viewer.id;
-    if (isSeeker && (ad.status === 'draft' || ad.status === 'removed'))
-      throw notFound();
+    if (isSeeker && !PUBLIC_AD_STATUSES.includes(ad.status)) throw notFound();
     if (ad.status !== 'live') throw refusal('ad_not_live');
     // Before early access, so that nobody pays only to find that they are blocked.
     if (await dbIsPairBlocked({ userId: seekerId, otherId: ad.ownerId }))

@@ -1,6 +1,6 @@
 import type { Conversation, Message } from '@flatshare/contract';
 import type { InboxRow } from '../db/functions/inbox.ts';
-import type { MessageRow } from '../db/schema/contact.ts';
+import type { ConversationRow, MessageRow } from '../db/schema/contact.ts';
 import { thumbnailUrl } from '../photos/image-urls.ts';
 import { toPublicProfile } from '../profiles/public-profile.ts';
 
@@ -17,14 +17,24 @@ export function toMessage(row: MessageRow): Message {
   };
 }
 
-export function toConversation({
+/** Where both have blocked, each is shown their own block, which is the one that they can lift. */
+export function toBlocker({
   conversation,
-  ad,
-  coverKey,
-  otherPerson,
-  lastMessage,
-  unreadCount,
-}: InboxRow): Conversation {
+  viewerId,
+}: {
+  conversation: ConversationRow;
+  viewerId: string;
+}): string | null {
+  return conversation.isBlockMutual ? viewerId : conversation.blockedBy;
+}
+
+export function toConversation({
+  row: { conversation, ad, coverKey, otherPerson, lastMessage, unreadCount },
+  viewerId,
+}: {
+  row: InboxRow;
+  viewerId: string;
+}): Conversation {
   return {
     id: conversation.id,
     ad: ad && {
@@ -37,6 +47,6 @@ export function toConversation({
     lastMessage: lastMessage && toMessage(lastMessage),
     lastMessageAt: conversation.lastMessageAt.toISOString(),
     unreadCount,
-    blockedBy: conversation.blockedBy,
+    blockedBy: toBlocker({ conversation, viewerId }),
   };
 }

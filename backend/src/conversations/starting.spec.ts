@@ -186,6 +186,26 @@ describe('blocking', () => {
     expect(reply.body).toMatchObject({ blockedBy: owner.id });
   });
 
+  it.each(['first', 'second'])(
+    'stays while either of two blocks does, when the %s is lifted',
+    async (lifted) => {
+      const { owner, seeker, adId, url } = await startConversation(app);
+      for (const user of [owner, seeker, owner]) {
+        const reply = await user.put(`${url}/block`, { blocked: true });
+        expect(reply.body).toMatchObject({ blockedBy: user.id });
+      }
+
+      const [lifter, keeper] =
+        lifted === 'first' ? [owner, seeker] : [seeker, owner];
+      const reply = await lifter.put(`${url}/block`, { blocked: false });
+      expect(reply.body).toMatchObject({ blockedBy: keeper.id });
+      expect((await write(seeker, adId)).status).toBe(403);
+
+      await keeper.put(`${url}/block`, { blocked: false });
+      expect((await write(seeker, adId)).status).toBe(201);
+    },
+  );
+
   it('leaves no conversation open when it races new ones', async () => {
     const { owner, seeker, url } = await startConversation(app);
     const adIds = await insertLiveAds({ ownerId: owner.id, ads: [{}, {}, {}] });

@@ -6,6 +6,7 @@ import {
   gt,
   isNotNull,
   isNull,
+  not,
   or,
   type SQL,
   sql,
@@ -16,7 +17,7 @@ import { profileTable } from '../schema/accounts.ts';
 import { adTable } from '../schema/ads.ts';
 import { type ConversationRow, conversationTable } from '../schema/contact.ts';
 
-export type Pair = { userId: string; otherId: string };
+type Pair = { userId: string; otherId: string };
 export type OwnConversation = { conversationId: string; userId: string };
 export type ContactedAd = {
   ownerId: string;
@@ -172,20 +173,25 @@ export async function dbInsertConversation({
   ).id;
 }
 
-/** Covers every conversation between the two, leaves the other's blocks alone, and gives the ids that changed. */
-export async function dbSetPairBlocked({
+/** Covers every conversation between the two, leaves the other's block standing, and gives those that changed. */
+export function dbSetPairBlocked({
   isBlocked,
   ...pair
-}: Pair & { isBlocked: boolean }): Promise<string[]> {
-  const changed = await getDb()
+}: Pair & { isBlocked: boolean }): Promise<ConversationRow[]> {
+  const { isBlockMutual } = conversationTable;
+  const hasBlocked = sql`(${isBlockMutual} or ${blockedBy} is not distinct from ${pair.userId})`;
+  const changes = isBlocked
+    ? {
+        blockedBy: sql`coalesce(${blockedBy}, ${pair.userId})`,
+        isBlockMutual: isNotNull(blockedBy),
+      }
+    : {
+        blockedBy: sql`case when ${isBlockMutual} then ${pair.otherId}::uuid end`,
+        isBlockMutual: false,
+      };
+  return getDb()
     .update(conversationTable)
-    .set({ blockedBy: isBlocked ? pair.userId : null })
-    .where(
-      and(
-        isBetween(pair),
-        isBlocked ? isNull(blockedBy) : eq(blockedBy, pair.userId),
-      ),
-    )
-    .returning({ id: conversationTable.id });
-  return changed.map(({ id }) => id);
+    .set(changes)
+    .where(and(isBetween(pair), isBlocked ? not(hasBlocked) : hasBlocked))
+    .returning();
 }
