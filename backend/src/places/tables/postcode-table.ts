@@ -8,7 +8,7 @@ import { loadPostcodeColumns } from './table-files.ts';
 // Royal Mail never ends a postcode with these, as they are misread in handwriting.
 const UNUSED_UNIT_LETTERS = /[CIKMOV].?$/;
 
-export function compactPostcode(typed: string): string {
+function compactPostcode(typed: string): string {
   return typed
     .normalize('NFKC')
     .toUpperCase()
