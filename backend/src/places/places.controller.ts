@@ -32,9 +32,9 @@ export class PlacesController {
 
   @Get('places')
   @Replies({ schema: placeSuggestionsSchema })
-  suggestPlaces(
+  async suggestPlaces(
     @Query({ schema: placeQuerySchema }) { q }: { q: string },
-  ): PlaceSuggestions {
-    return { places: this.places.suggestPlaces(q) };
+  ): Promise<PlaceSuggestions> {
+    return { places: await this.places.suggestPlaces(q) };
   }
 }

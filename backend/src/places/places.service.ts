@@ -6,6 +6,7 @@ import type {
   PostcodeLocation,
 } from '@flatshare/contract';
 import { Injectable } from '@nestjs/common';
+import { Timeout } from '@nestjs/schedule';
 import { Env } from '../env.ts';
 import { type AdLocation, toAdLocation } from './ad-location.ts';
 import { StationFinder } from './station-finder.ts';
@@ -14,13 +15,15 @@ import {
   loadPostcodeTable,
   type PostcodeTable,
 } from './tables/postcode-table.ts';
-import { importedPostcodesFile, loadPlaces } from './tables/table-files.ts';
+import { importedPostcodesFile } from './tables/table-files.ts';
+
+const WARM_UP_DELAY_MS = 250;
 
 type Loaded = {
   /** Undefined for the bundled table. */
   importedAt: number | undefined;
   table: PostcodeTable;
-  suggester?: PlaceSuggester;
+  suggester?: Promise<PlaceSuggester>;
 };
 
 @Injectable()
@@ -55,13 +58,19 @@ export class PlacesService {
     });
   }
 
-  suggestPlaces(typed: string): Place[] {
+  async suggestPlaces(typed: string): Promise<Place[]> {
+    return (await this.loadSuggester()).suggest(typed);
+  }
+
+  /** A timer, so that the server is ready without waiting for it. */
+  @Timeout(WARM_UP_DELAY_MS)
+  async warmUp(): Promise<void> {
+    await this.loadSuggester();
+  }
+
+  private loadSuggester(): Promise<PlaceSuggester> {
     const loaded = this.load();
-    loaded.suggester ??= new PlaceSuggester({
-      table: loaded.table,
-      places: loadPlaces(),
-    });
-    return loaded.suggester.suggest(typed);
+    return (loaded.suggester ??= PlaceSuggester.build(loaded.table));
   }
 
   /** Looks at the file on each use, which takes microseconds, so that an import needs no restart. */

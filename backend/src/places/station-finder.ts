@@ -7,7 +7,7 @@ import { PointIndex } from './tables/point-index.ts';
 import type { StationRecord } from './tables/records.ts';
 import { loadStations } from './tables/table-files.ts';
 
-export const STATION_REACH_MILES = 3;
+const STATION_REACH_MILES = 3;
 
 export class StationFinder {
   private readonly index: PointIndex<StationRecord>;

@@ -26,16 +26,6 @@ function describeRegion(
   };
 }
 
-function groupByCounty(areas: DescribedArea[]): [string, PlaceRecord[]][] {
-  const groups = new Map<string, PlaceRecord[]>();
-  for (const { area, place } of areas) {
-    const group = groups.get(area.county) ?? [];
-    group.push(place);
-    groups.set(area.county, group);
-  }
-  return [...groups];
-}
-
 /** London's boroughs and compass parts, and counties. */
 export function describeRegions({
   areas,
@@ -79,21 +69,21 @@ export function describeRegions({
       )
       .map(({ area }) => area.name),
   );
-  const counties = groupByCounty(areas)
+  const counties = [...Map.groupBy(areas, ({ area }) => area.county)]
     .filter(
-      ([name, places]) =>
-        places.length >= FEWEST_PLACES_IN_COUNTY &&
+      ([name, members]) =>
+        members.length >= FEWEST_PLACES_IN_COUNTY &&
         name !== GREATER_LONDON &&
         !townNames.has(name),
     )
-    .map(([name, places]) =>
+    .map(([name, members]) =>
       describeRegion({
         name,
         kind: 'region',
-        nation: places[0]!.nation,
+        nation: members[0]!.place.nation,
         context: ['County'],
         prominence: 4.6,
-        boxes: places.map(({ bbox }) => bbox),
+        boxes: members.map(({ place }) => place.bbox),
       }),
     );
   return [...boroughs, ...parts, ...counties];

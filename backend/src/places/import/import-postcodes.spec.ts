@@ -17,7 +17,7 @@ import {
   loadPostcodeTable,
   type PostcodeTable,
 } from '../tables/postcode-table.ts';
-import { importedPostcodesFile, loadPlaces } from '../tables/table-files.ts';
+import { importedPostcodesFile } from '../tables/table-files.ts';
 import { importPostcodes } from './import-postcodes.ts';
 
 const LS_FILE = 'Data/CSV/ls.csv';
@@ -123,7 +123,7 @@ describe('Code-Point Open', () => {
     const table = await importFiles({
       [LS_FILE]: codePointRow({ easting: '100000', northing: '400000' }),
     });
-    const suggester = new PlaceSuggester({ table, places: loadPlaces() });
+    const suggester = await PlaceSuggester.build(table);
 
     for (const location of [
       table.at(0),

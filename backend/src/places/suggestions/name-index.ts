@@ -70,10 +70,6 @@ export class NameIndex {
   /** Only starts with many completions are kept, so the names bound its size. */
   private readonly completions = new Map<string, Posting[]>();
 
-  constructor(places: PlaceRecord[]) {
-    for (const place of places) this.add(place);
-  }
-
   findWhole(key: string): Posting[] {
     return this.names.get(key) ?? [];
   }
@@ -118,7 +114,8 @@ export class NameIndex {
     );
   }
 
-  private add(place: PlaceRecord): void {
+  /** Add every place before the first search, as completions are kept. */
+  add(place: PlaceRecord): void {
     const { prominence } = place;
     const whole: Posting = {
       place,

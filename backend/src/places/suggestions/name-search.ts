@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { PlaceRecord } from '../tables/records.ts';
 import { toNameKey, toPlainWords, toUsualSpelling } from '../tables/words.ts';
 import { joinWords, NameIndex, type Posting } from './name-index.ts';
@@ -27,6 +28,7 @@ const PLAUSIBLE_SCORE = 1.4;
 /** Matches this far behind the best are noise. */
 const WIDEST_SCORE_GAP = 4.95;
 
+const PLACES_BETWEEN_PAUSES = 250;
 const MOST_WORDS = 10;
 const MOST_TYPO_SEARCHES = 4;
 const SHORTEST_MISTYPED_NAME = 4;
@@ -83,16 +85,20 @@ function bestOf(scores: Scores): number {
 
 /** Finds named places, as opposed to postcodes. */
 export class NameSearch {
-  private readonly index: NameIndex;
-  private readonly vocabulary: PlaceVocabulary;
+  private readonly index = new NameIndex();
+  private readonly vocabulary = new PlaceVocabulary();
   private readonly byLabel = new Map<string, PlaceRecord>();
 
-  constructor(places: PlaceRecord[]) {
-    this.index = new NameIndex(places);
-    this.vocabulary = new PlaceVocabulary(places);
-    for (const place of places.toReversed()) {
-      this.byLabel.set(toNameKey(place.label), place);
+  private constructor() {}
+
+  /** Takes most of a second, so it lets requests through as it goes. */
+  static async build(places: PlaceRecord[]): Promise<NameSearch> {
+    const search = new NameSearch();
+    for (const [rank, place] of places.entries()) {
+      if (rank % PLACES_BETWEEN_PAUSES === 0) await setImmediate();
+      search.add(place);
     }
+    return search;
   }
 
   /** Best first. */
@@ -119,6 +125,13 @@ export class NameSearch {
       .filter(([, score]) => score > lowest)
       .sort((first, second) => second[1] - first[1])
       .map(([place]) => place);
+  }
+
+  private add(place: PlaceRecord): void {
+    this.index.add(place);
+    this.vocabulary.add(place);
+    const key = toNameKey(place.label);
+    if (!this.byLabel.has(key)) this.byLabel.set(key, place);
   }
 
   private matchAsTyped({

@@ -18,7 +18,7 @@ import { MOST_SUGGESTIONS, PlaceSuggester } from './place-suggester.ts';
 
 const table = loadPostcodeTable();
 const places = loadPlaces();
-const suggester = new PlaceSuggester({ table, places });
+const suggester = await PlaceSuggester.build(table);
 
 function first(typed: string): Place {
   return suggester.suggest(typed)[0]!;

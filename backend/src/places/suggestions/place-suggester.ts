@@ -1,6 +1,7 @@
 import { isInBbox, type Place } from '@flatshare/contract';
 import type { PostcodeTable } from '../tables/postcode-table.ts';
 import type { PlaceRecord } from '../tables/records.ts';
+import { loadPlaces } from '../tables/table-files.ts';
 import { toPlainWords } from '../tables/words.ts';
 import { NameSearch } from './name-search.ts';
 import { describePostcode, PostcodeSearch } from './postcode-search.ts';
@@ -16,18 +17,26 @@ export class PlaceSuggester {
   private readonly postcodes: PostcodeSearch;
   private readonly largestCities: PlaceRecord[];
 
-  /** `places` are in order of prominence. */
-  constructor({
+  private constructor({
     table,
     places,
+    names,
   }: {
     table: PostcodeTable;
+    /** In order of prominence. */
     places: PlaceRecord[];
+    names: NameSearch;
   }) {
     this.table = table;
-    this.names = new NameSearch(places);
+    this.names = names;
     this.postcodes = new PostcodeSearch(table);
     this.largestCities = places.slice(0, MOST_SUGGESTIONS);
+  }
+
+  static async build(table: PostcodeTable): Promise<PlaceSuggester> {
+    const places = loadPlaces();
+    const names = await NameSearch.build(places);
+    return new PlaceSuggester({ table, places, names });
   }
 
   /** Best first. Before anything is typed, the largest cities. */

@@ -40,12 +40,10 @@ export class PlaceVocabulary {
   private readonly wordsByPlace = new Map<PlaceRecord, PlaceWords>();
   private readonly words = new SearchableMap<true>();
 
-  constructor(places: PlaceRecord[]) {
-    for (const { context, nation, name, radiusMiles } of places) {
-      for (const phrase of context) this.learn(phrase);
-      this.learn(nation);
-      if (radiusMiles) this.learn(name);
-    }
+  add({ context, nation, name, radiusMiles }: PlaceRecord): void {
+    for (const phrase of context) this.learn(phrase);
+    this.learn(nation);
+    if (radiusMiles) this.learn(name);
   }
 
   wordsOf(place: PlaceRecord): PlaceWords {
