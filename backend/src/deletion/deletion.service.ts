@@ -67,12 +67,12 @@ export class DeletionService {
       );
   }
 
-  private erase(userId: string): Promise<void> {
-    return inTransaction(async () => {
-      const imageKeys = await dbGetImageKeysOf(userId);
+  private async erase(userId: string): Promise<void> {
+    const imageKeys = await inTransaction(async () => {
+      const keys = await dbGetImageKeysOf(userId);
       await dbErasePerson(userId);
-      // Before the commit: after it, a crash would leave files that no row leads to.
-      await this.images.remove(imageKeys);
+      return keys;
     });
+    await this.images.remove(imageKeys);
   }
 }

@@ -62,7 +62,7 @@ export class TestReceiptValidator extends ReceiptValidator {
     const startsAt = min([data.purchasedAt, now]);
     return {
       productId: data.productId,
-      storeTransactionId: `test:${data.transactionId.toLowerCase()}`,
+      storeTransactionId: `test:${data.transactionId}`,
       expiresAt: addHours(startsAt, 24 * TEST_PLAN_DAYS[data.productId]),
     };
   }

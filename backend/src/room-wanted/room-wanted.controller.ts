@@ -1,7 +1,7 @@
 import {
+  getAreaBounds,
   type MyRoomWanted,
   myRoomWantedSchema,
-  padBbox,
   type RoomsWantedPage,
   roomsWantedPageSchema,
   type RoomsWantedQuery,
@@ -76,7 +76,7 @@ export class RoomWantedController {
     await dbUpsertRoomWanted({
       ...input,
       userId: viewer.id,
-      reach: input.areas.map((area) => padBbox(area.bbox, area.radiusMiles)),
+      reach: input.areas.map(getAreaBounds),
       updatedAt: this.clock.now(),
     });
     return this.getMine(viewer);

@@ -1,9 +1,10 @@
 import type { NewFeedback, NewReport } from '@flatshare/contract';
-import { and, desc, eq, gte, notInArray } from 'drizzle-orm';
+import { and, desc, eq, gte } from 'drizzle-orm';
 import { getDb, onlyRow } from '../index.ts';
 import { profileTable } from '../schema/accounts.ts';
 import { adTable } from '../schema/ads.ts';
 import { feedbackTable, reportTable } from '../schema/support.ts';
+import { IS_PUBLIC_AD } from './ad-cards.ts';
 
 export async function dbInsertFeedback(
   feedback: NewFeedback & { userId: string; createdAt: Date },
@@ -43,12 +44,7 @@ export async function dbInsertReport(
   const [ad] = await getDb()
     .select({ id: adTable.id })
     .from(adTable)
-    .where(
-      and(
-        eq(adTable.id, report.adId),
-        notInArray(adTable.status, ['draft', 'removed']),
-      ),
-    )
+    .where(and(eq(adTable.id, report.adId), IS_PUBLIC_AD))
     .for('key share');
   if (!ad) return undefined;
   return onlyRow(
