@@ -118,7 +118,7 @@ test('the profile, its photo and the notification toggles are saved', async ({
   await (await chooser).setFiles(await drawPhoto(1));
   await expect(button(page, 'Change photo')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(button(page, 'Edit profile')).toContainText('Siân');
+  await expect(visibleText(page, 'Siân')).toBeVisible();
   expect(await user.call<Profile>('GET', 'profile')).toMatchObject({
     photoUrl: expect.any(String),
     notifications: { messages: false, staleAds: false, savedSearches: true },

@@ -9,6 +9,8 @@ import { RootNavigator } from './root-navigator';
 import { navigationRef } from './use-background-work';
 
 jest.mock('react-native-maps', () => ({}));
+// Its gestures need a UI thread, which Jest does not have.
+jest.mock('../screens/gallery', () => ({ GalleryScreen: () => null }));
 
 const openLink = jest.mocked(Linking.addEventListener).mock.calls[0]?.[1];
 
@@ -33,6 +35,14 @@ async function signInAndExpect(route: object): Promise<void> {
     { timeout: 10_000 },
   );
 }
+
+it('loads the saved ads on signing in, so that they are there offline', async () => {
+  await launchSignedOut();
+  await signInAndExpect({ name: 'Home' });
+  expect(http.history.get.map(({ url }) => url)).toEqual(
+    expect.arrayContaining(['marks', 'marks/ads']),
+  );
+});
 
 it('opens a link that came while signed out once signed in, and only that once', async () => {
   await launchSignedOut();

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import {
   LocationRow,
@@ -10,8 +10,8 @@ import { PersonSummary } from '../components/account/person-summary';
 import {
   askToConfirm,
   Icon,
+  IconAction,
   ListRow,
-  PressableCard,
   Screen,
   SectionPanel,
   showProblem,
@@ -85,16 +85,15 @@ export function AccountScreen({ navigation }: TabProps<'Account'>): ReactNode {
 
   return (
     <Screen isScrolling title={t('account.title')}>
-      <PressableCard
-        label={t('account.editProfile')}
-        onPress={() => navigation.navigate('EditProfile')}
-      >
-        <View style={styles.profile}>
-          <PersonSummary person={profile}>
-            <Icon name="pencil-outline" color={colors.accent} />
-          </PersonSummary>
-        </View>
-      </PressableCard>
+      <PersonSummary person={profile}>
+        <IconAction
+          icon="pencil-outline"
+          label={t('account.editProfile')}
+          color={colors.onPrimaryContainer}
+          onPress={() => navigation.navigate('EditProfile')}
+          style={{ backgroundColor: colors.primaryContainer }}
+        />
+      </PersonSummary>
       <SectionPanel style={styles.rows}>
         <ListRow
           icon="lightning-bolt-outline"
@@ -135,7 +134,6 @@ export function AccountScreen({ navigation }: TabProps<'Account'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  profile: { padding: space.lg },
   rows: { gap: space.xs },
   version: { textAlign: 'center' },
 });

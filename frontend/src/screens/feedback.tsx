@@ -84,7 +84,8 @@ export function FeedbackScreen(): ReactNode {
       {screenshot ? (
         <View style={styles.attachment}>
           <Image
-            alt={t('support.feedback.screenshot')}
+            accessible
+            accessibilityLabel={t('support.feedback.screenshot')}
             source={screenshot}
             style={styles.screenshot}
           />

@@ -34,7 +34,7 @@ export function AdStrip({ ad }: { ad: Conversation['ad'] }): ReactNode {
     >
       {ad.thumbnailUrl && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={toServerUrl(ad.thumbnailUrl)}
           style={styles.photo}
         />

@@ -164,6 +164,7 @@ export function MessageList({
   return (
     <FlatList
       inverted
+      tabIndex={0}
       data={newestFirst}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (

@@ -39,7 +39,7 @@ export function Avatar({
       )}
       {photoUrl ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={toServerUrl(photoUrl)}
           style={StyleSheet.absoluteFill}
         />

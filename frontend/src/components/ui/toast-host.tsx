@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     borderRadius: radius.button,
   },
-  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: 14 },
+  message: { flex: 1, paddingHorizontal: space.lg, marginVertical: 14 },
 });
