@@ -27,9 +27,11 @@ export function connectSocket({
   return new Promise((resolve, reject) => {
     socket.once('connect', () => resolve(socket));
     socket.once('connect_error', (error) => {
-      socket.close();
       reject(error);
+      socket.close();
     });
+    // A server that dies midway through the handshake raises no connect_error.
+    socket.io.once('close', (reason) => reject(new Error(reason)));
   });
 }
 
