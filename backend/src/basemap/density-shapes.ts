@@ -13,7 +13,7 @@ const BUILT_UP_LEVELS = [20, 48, 120, 210, 350, 560];
 /** Just enough to melt the postcodes' own grid away. */
 const TOWN_BLUR_METRES = 165;
 const SHORE_BLUR_METRES = 130;
-const SHORE_REACH_METRES = MAX_OFFSET_METRES + 25;
+const SHORE_REACH_METRES = MAX_OFFSET_METRES + 40;
 const SMALLEST_RING_POINTS = 7;
 
 type TileSource = { cells: PostcodeCells; address: TileAddress };

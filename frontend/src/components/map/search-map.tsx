@@ -255,6 +255,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   leftControls: { ...floating, left: space.md },
-  zoomControls: { position: 'absolute', right: space.md, bottom: space.xxl },
+  // On the right they would cover London when the whole UK is in view.
+  zoomControls: { position: 'absolute', left: space.md, bottom: TOUCH_TARGET },
   rightControls: { ...floating, right: space.md },
 });
