@@ -34,7 +34,7 @@ export type SampleOptions = {
 };
 
 const OLDEST_HOURS = (STALE_AFTER_DAYS - STALE_WARNING_DAYS - 1) * 24;
-const BOOSTED_SHARE = 0.01;
+const BOOSTED_SHARE = 0.003;
 
 const PICTURES_OF = new Map<Subject, number[]>();
 for (const [index, { subject }] of PICTURES.entries()) {

@@ -62,7 +62,7 @@ function drop(names: Name[]): Criteria {
   return Object.fromEntries(names.map((name) => [name, undefined]));
 }
 
-/** The smallest changes to the criteria that would find some ads. */
+/** The smallest changes to the criteria that would find some ads, where they find none. */
 export function findAlternatives({
   criteria,
   count,
@@ -70,7 +70,7 @@ export function findAlternatives({
   criteria: Criteria;
   count: (criteria: Criteria) => number;
 }): Alternative[] {
-  const totalNow = count(criteria);
+  if (count(criteria) > 0) return [];
   const filterNames = listSetCriteria(criteria).filter(
     (name) => !PLACE_CRITERIA.includes(name),
   );
@@ -83,7 +83,7 @@ export function findAlternatives({
       const changed = (Object.keys(change) as Name[]).filter(
         (name) => change[name] !== criteria[name],
       );
-      if (total > totalNow) return [{ changed, criteria: eased, total }];
+      if (total > 0) return [{ changed, criteria: eased, total }];
     }
     return [];
   }
@@ -108,7 +108,7 @@ export function findAlternatives({
     filterNames.reduce((best, name) => {
       const restored = { ...best.criteria, [name]: criteria[name] };
       const total = count(restored);
-      return total > totalNow
+      return total > 0
         ? {
             changed: best.changed.filter((other) => other !== name),
             criteria: restored,

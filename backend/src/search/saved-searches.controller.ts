@@ -19,15 +19,20 @@ import {
   Patch,
   Post,
 } from '@nestjs/common';
-import { ApiError, notFound } from '../api-error.ts';
+import { ApiError, notFound, notSignedIn } from '../api-error.ts';
 import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
 import { Clock } from '../clock.ts';
 import {
+  dbCountSavedSearches,
   dbDeleteSavedSearch,
+  dbFindSameSearch,
   dbGetSavedSearches,
-  dbSaveSearch,
+  dbInsertSavedSearch,
   dbUpdateSavedSearch,
+  dbWithdrawSearchNotice,
 } from '../db/functions/saved-searches.ts';
+import { dbLockProfile } from '../db/functions/profiles.ts';
+import { inTransaction } from '../db/index.ts';
 import type { SavedSearchRow } from '../db/schema/search.ts';
 import { Replies } from '../http/replies.ts';
 import { SearchService } from './search.service.ts';
@@ -52,18 +57,24 @@ export class SavedSearchesController {
     @CurrentViewer() viewer: Viewer,
     @Body({ schema: newSavedSearchSchema }) search: NewSavedSearch,
   ): Promise<SavedSearch> {
-    const row = await dbSaveSearch({
-      userId: viewer.id,
-      search,
-      most: MAX_SAVED_SEARCHES,
-      now: this.clock.now(),
+    const userId = viewer.id;
+    const row = await inTransaction(async () => {
+      if (!(await dbLockProfile(userId))) throw notSignedIn();
+      const same = await dbFindSameSearch({
+        userId,
+        criteria: search.criteria,
+      });
+      if (same) return same;
+      if ((await dbCountSavedSearches(userId)) >= MAX_SAVED_SEARCHES) {
+        throw new ApiError({
+          status: 409,
+          code: 'too_many_saved_searches',
+          message: `You can keep ${MAX_SAVED_SEARCHES} saved searches. Delete one first.`,
+        });
+      }
+      return dbInsertSavedSearch({ ...search, userId, now: this.clock.now() });
     });
-    if (row) return this.present({ viewer, row });
-    throw new ApiError({
-      status: 409,
-      code: 'too_many_saved_searches',
-      message: `You can keep ${MAX_SAVED_SEARCHES} saved searches. Delete one first.`,
-    });
+    return this.present({ viewer, row });
   }
 
   @Patch(':id')
@@ -75,7 +86,11 @@ export class SavedSearchesController {
     { notify, looked }: SavedSearchEdit,
   ): Promise<SavedSearch> {
     const changes = { notify, lastLookedAt: looked && this.clock.now() };
-    const row = await dbUpdateSavedSearch({ id, userId: viewer.id, changes });
+    const own = { id, userId: viewer.id };
+    const row = await inTransaction(async () => {
+      if (looked || notify === false) await dbWithdrawSearchNotice(own);
+      return dbUpdateSavedSearch({ ...own, changes });
+    });
     if (!row) throw notFound();
     return this.present({ viewer, row });
   }
@@ -86,8 +101,11 @@ export class SavedSearchesController {
     @CurrentViewer() viewer: Viewer,
     @Param({ schema: idParamsSchema }) { id }: { id: string },
   ): Promise<void> {
-    if (!(await dbDeleteSavedSearch({ id, userId: viewer.id })))
-      throw notFound();
+    const own = { id, userId: viewer.id };
+    await inTransaction(async () => {
+      if (!(await dbDeleteSavedSearch(own))) throw notFound();
+      await dbWithdrawSearchNotice(own);
+    });
   }
 
   private async present({

@@ -79,6 +79,8 @@ it('alerts once to new matches, and not to old, own, hidden or unwanted ads', as
   expect(await runAlerts(user)).toEqual([[piano.id, 2]]);
   await publish([match]);
   expect(await runAlerts(user)).toEqual([[piano.id, 3]]);
+  await user.delete(`/api/saved-searches/${piano.id}`);
+  expect(await runAlerts(user)).toEqual([]);
 });
 
 it('counts the matching ads published since the last look', async () => {

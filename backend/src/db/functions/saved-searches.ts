@@ -1,7 +1,7 @@
 import type { NewSavedSearch } from '@flatshare/contract';
 import { and, desc, eq, gt } from 'drizzle-orm';
-import { getDb, inTransaction, onlyRow } from '../index.ts';
-import { profileTable } from '../schema/accounts.ts';
+import { getDb, onlyRow } from '../index.ts';
+import { noticeTable } from '../schema/contact.ts';
 import {
   alertProgressTable,
   type SavedSearchRow,
@@ -22,39 +22,54 @@ export function dbGetSavedSearches(userId: string): Promise<SavedSearchRow[]> {
     .orderBy(desc(savedSearchTable.createdAt), savedSearchTable.id);
 }
 
-/** Saving the same criteria again gives the search already saved. Undefined when the user has `most` others. */
-export function dbSaveSearch({
+export async function dbFindSameSearch({
   userId,
-  search,
-  most,
-  now,
-}: {
-  userId: string;
-  search: NewSavedSearch;
-  most: number;
-  now: Date;
-}): Promise<SavedSearchRow | undefined> {
-  return inTransaction(async () => {
-    const db = getDb();
-    const isTheirs = eq(savedSearchTable.userId, userId);
-    await db
-      .select({ id: profileTable.id })
-      .from(profileTable)
-      .where(eq(profileTable.id, userId))
-      .for('no key update');
-    const [same] = await db
-      .select()
-      .from(savedSearchTable)
-      .where(and(isTheirs, eq(savedSearchTable.criteria, search.criteria)));
-    if (same) return same;
-    if ((await db.$count(savedSearchTable, isTheirs)) >= most) return undefined;
-    return onlyRow(
-      await db
-        .insert(savedSearchTable)
-        .values({ ...search, userId, createdAt: now, lastLookedAt: now })
-        .returning(),
+  criteria,
+}: Pick<SavedSearchRow, 'userId' | 'criteria'>): Promise<
+  SavedSearchRow | undefined
+> {
+  const [row] = await getDb()
+    .select()
+    .from(savedSearchTable)
+    .where(
+      and(
+        eq(savedSearchTable.userId, userId),
+        eq(savedSearchTable.criteria, criteria),
+      ),
     );
-  });
+  return row;
+}
+
+export async function dbCountSavedSearches(userId: string): Promise<number> {
+  return getDb().$count(savedSearchTable, eq(savedSearchTable.userId, userId));
+}
+
+export async function dbInsertSavedSearch({
+  now,
+  ...search
+}: NewSavedSearch & { userId: string; now: Date }): Promise<SavedSearchRow> {
+  return onlyRow(
+    await getDb()
+      .insert(savedSearchTable)
+      .values({ ...search, createdAt: now, lastLookedAt: now })
+      .returning(),
+  );
+}
+
+/** An alert that is still waiting for the app. */
+export async function dbWithdrawSearchNotice({
+  id,
+  userId,
+}: OwnSearch): Promise<void> {
+  await getDb()
+    .delete(noticeTable)
+    .where(
+      and(
+        eq(noticeTable.userId, userId),
+        eq(noticeTable.kind, 'saved_search_match'),
+        eq(noticeTable.subjectId, id),
+      ),
+    );
 }
 
 export async function dbUpdateSavedSearch({

@@ -77,14 +77,35 @@ export function anyAreaRegion(areas: SearchArea[]): Region {
   };
 }
 
+/** Tells whether the line between two corners passes through a block's bounds. */
+function toEdge(corners: number[]): (block: AdBlock) => boolean {
+  const [fromLng = 0, fromLat = 0, toLng = 0, toLat = 0] = corners;
+  const bounds = getPolygonBounds(corners);
+  function sideOf(lat: number, lng: number): number {
+    return Math.sign(
+      (toLng - fromLng) * (lat - fromLat) - (toLat - fromLat) * (lng - fromLng),
+    );
+  }
+  return (block) => {
+    if (!touches(bounds, block)) return false;
+    const { lat, lng } = block;
+    const sides =
+      sideOf(lat.min, lng.min) +
+      sideOf(lat.min, lng.max) +
+      sideOf(lat.max, lng.min) +
+      sideOf(lat.max, lng.max);
+    return Math.abs(sides) < 4;
+  };
+}
+
 export function polygonRegion(polygon: number[]): Region {
   const closed = [...polygon, ...polygon.slice(0, 2)];
   const ring = Array.from({ length: closed.length / 2 }, (_, corner) =>
     closed.slice(corner * 2, corner * 2 + 2),
   );
-  const edgeBoxes = ring
+  const edges = ring
     .slice(1)
-    .map((corner, index) => getPolygonBounds([...ring[index]!, ...corner]));
+    .map((corner, index) => toEdge([...ring[index]!, ...corner]));
   const rings = [ring];
 
   function contains(lat: number, lng: number): boolean {
@@ -93,7 +114,7 @@ export function polygonRegion(polygon: number[]): Region {
   return {
     bounds: getPolygonBounds(polygon),
     place(block) {
-      if (edgeBoxes.some((box) => touches(box, block))) return 'on_edge';
+      if (edges.some((crosses) => crosses(block))) return 'on_edge';
       return contains(block.lat.min, block.lng.min) ? 'inside' : 'outside';
     },
     contains,
