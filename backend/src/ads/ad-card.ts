@@ -9,10 +9,6 @@ export function toWeeklyRentAsEntered({
   return rentPeriod === 'week' ? rentPence : null;
 }
 
-export function toTimestamp(instant: Date | null): string | null {
-  return instant?.toISOString() ?? null;
-}
-
 export function toAdCard(row: AdCardRow): AdCard {
   return {
     id: row.id,
@@ -46,9 +42,9 @@ export function toAdCard(row: AdCardRow): AdCard {
     smokingOk: row.smokingOk,
     cover: row.cover && toPhoto(row.cover),
     photoCount: row.photoCount,
-    publishedAt: row.publishedAt.toISOString(),
-    earlyAccessUntil: toTimestamp(row.earlyAccessUntil),
-    boostedUntil: toTimestamp(row.boostedUntil),
+    publishedAt: row.publishedAt,
+    earlyAccessUntil: row.earlyAccessUntil,
+    boostedUntil: row.boostedUntil,
     isSample: row.isSample,
   };
 }

@@ -7,7 +7,11 @@ import {
 import type { AdWithPhotos } from '../db/functions/ads.ts';
 import type { AdRow } from '../db/schema/ads.ts';
 import { toPhoto } from '../photos/image-urls.ts';
-import { toTimestamp, toWeeklyRentAsEntered } from './ad-card.ts';
+import { toWeeklyRentAsEntered } from './ad-card.ts';
+
+function toTimestamp(instant: Date | null): string | null {
+  return instant?.toISOString() ?? null;
+}
 
 /** The answers that are stored as given. The rent and the postcode each fill several columns. */
 type PlainAnswers = Omit<AdFields, 'rent' | 'postcode'>;

@@ -94,6 +94,8 @@ export async function openPostgres({
 }): Promise<Engine> {
   await migrateInTurn(url);
   const pool = createPool({ url, size: poolSize });
+  // A new instance would work out every column's name again.
+  const dbByClient = new WeakMap<pg.PoolClient, Engine['db']>();
 
   return {
     db: drizzle({ client: pool, casing: CASING }),
@@ -101,7 +103,10 @@ export async function openPostgres({
     async transaction(work) {
       const client = await pool.connect();
       try {
-        return await drizzle({ client, casing: CASING }).transaction(work);
+        const db =
+          dbByClient.get(client) ?? drizzle({ client, casing: CASING });
+        dbByClient.set(client, db);
+        return await db.transaction(work);
       } finally {
         client.release();
       }

@@ -1,12 +1,18 @@
+import { setImmediate } from 'node:timers/promises';
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import {
+  type AdChange,
   type ChangePosition,
   dbGetAdChanges,
   dbGetChangeNumber,
 } from '../db/functions/search.ts';
 import { AdIndex } from './read-model/ad-index.ts';
 
-const CHANGES_AT_A_TIME = 2000;
+const CHANGES_AT_A_TIME = 500;
+
+function readAfter(after: ChangePosition): Promise<AdChange[]> {
+  return dbGetAdChanges({ after, limit: CHANGES_AT_A_TIME });
+}
 
 /** This server's copy of the live ads. The database is the truth, and the copy catches up with it before any answer. */
 @Injectable()
@@ -34,18 +40,23 @@ export class LiveAdsService implements OnApplicationBootstrap {
   }
 
   private async readChanges(wanted: number): Promise<void> {
-    for (let isDone = false; !isDone;) {
-      const changes = await dbGetAdChanges({
-        after: this.position,
-        limit: CHANGES_AT_A_TIME,
-      });
-      for (const { changeNumber, adId, ad } of changes) {
-        if (ad) this.index.put(ad);
-        else this.index.remove(adId);
-        this.position = { changeNumber, adId };
-      }
-      isDone = changes.length < CHANGES_AT_A_TIME;
+    for (let changes = await readAfter(this.position); changes.length > 0;) {
+      // The database gets on with the next page while this one is applied.
+      const next =
+        changes.length === CHANGES_AT_A_TIME ? readAfter(changes.at(-1)!) : [];
+      [changes] = await Promise.all([
+        next,
+        setImmediate(changes).then((page) => this.apply(page)),
+      ]);
     }
     this.changeNumber = Math.max(wanted, this.position.changeNumber);
+  }
+
+  private apply(changes: AdChange[]): void {
+    for (const { changeNumber, adId, ad } of changes) {
+      if (ad) this.index.put(ad);
+      else this.index.remove(adId);
+      this.position = { changeNumber, adId };
+    }
   }
 }

@@ -97,9 +97,9 @@ export class SearchAlertsScheduler {
       },
     );
 
-    for (const ad of await dbGetAdsToAnnounce(newAds.ids)) {
+    for (const { ad, exceptUserIds } of await dbGetAdsToAnnounce(newAds.ids)) {
       newAds.index.put(ad);
-      for (const userId of ad.exceptUserIds) {
+      for (const userId of exceptUserIds) {
         const exceptIds = newAds.exceptIdsByUser.get(userId) ?? [];
         exceptIds.push(ad.id);
         newAds.exceptIdsByUser.set(userId, exceptIds);

@@ -1,6 +1,7 @@
-import { PUBLIC_AD_STATUSES } from '@flatshare/contract';
-import { and, inArray, sql } from 'drizzle-orm';
+import { type AdCard, PUBLIC_AD_STATUSES } from '@flatshare/contract';
+import { and, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { prepareOnce } from '../index.ts';
+import { jsonRow } from '../json-row.ts';
 import { type AdPhotoRow, type AdRow, adTable } from '../schema/ads.ts';
 
 export type PhotoSummary = Pick<AdPhotoRow, 'id' | 'imageKey' | 'blurhash'>;
@@ -39,9 +40,6 @@ const cardColumns = {
   genderMix: adTable.genderMix,
   pets: adTable.pets,
   smokingOk: adTable.smokingOk,
-  publishedAt: adTable.publishedAt,
-  earlyAccessUntil: adTable.earlyAccessUntil,
-  boostedUntil: adTable.boostedUntil,
   isSample: adTable.isSample,
 };
 
@@ -54,19 +52,30 @@ type SetByPublishing =
   | 'locationPrecision'
   | 'rentPcm'
   | 'billsIncluded'
-  | 'availableFrom'
-  | 'publishedAt';
+  | 'availableFrom';
 
 export type AdCardRow = Pick<AdRow, keyof typeof cardColumns> & {
   [Name in SetByPublishing]: NonNullable<AdRow[Name]>;
-} & { cover: PhotoSummary | null; photoCount: number };
+} & Pick<
+    AdCard,
+    'publishedAt' | 'earlyAccessUntil' | 'boostedUntil' | 'photoCount'
+  > & { cover: PhotoSummary | null };
+
+function isoTime(time: SQLWrapper): SQL {
+  return sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
 
 const cardsQuery = prepareOnce((db) =>
   db
     .select({
-      ...cardColumns,
-      cover: sql<PhotoSummary | null>`(select ${PHOTO_SUMMARY} from ad_photo where ad_photo.ad_id = ad.id order by ad_photo.position limit 1)`,
-      photoCount: sql<number>`(select count(*)::int from ad_photo where ad_photo.ad_id = ad.id)`,
+      row: jsonRow<AdCardRow>({
+        ...cardColumns,
+        publishedAt: isoTime(adTable.publishedAt),
+        earlyAccessUntil: isoTime(adTable.earlyAccessUntil),
+        boostedUntil: isoTime(adTable.boostedUntil),
+        cover: sql`(select ${PHOTO_SUMMARY} from ad_photo where ad_photo.ad_id = ad.id order by ad_photo.position limit 1)`,
+        photoCount: sql`(select count(*)::int from ad_photo where ad_photo.ad_id = ad.id)`,
+      }),
     })
     .from(adTable)
     .where(
@@ -82,7 +91,7 @@ export async function dbGetAdCardRows({
   ids: string[];
 }): Promise<AdCardRow[]> {
   if (ids.length === 0) return [];
-  const rows = (await cardsQuery().execute({ ids })) as AdCardRow[];
-  const rowById = new Map(rows.map((row) => [row.id, row]));
+  const rows = await cardsQuery().execute({ ids });
+  const rowById = new Map(rows.map(({ row }) => [row.id, row]));
   return ids.flatMap((id) => rowById.get(id.toLowerCase()) ?? []);
 }

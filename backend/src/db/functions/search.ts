@@ -1,6 +1,7 @@
 import { and, eq, gt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { batched } from '../batched.ts';
 import { getDb, onlyRow, prepareOnce } from '../index.ts';
+import { jsonRow } from '../json-row.ts';
 import {
   adMarkTable,
   type AdRow,
@@ -10,7 +11,7 @@ import {
 import { adChangeTable, changeCounterTable } from '../schema/search.ts';
 
 function millisecondsOrZero(time: SQLWrapper): SQL<number> {
-  return sql<number>`coalesce(round(date_part('epoch', ${time}) * 1000), 0)`;
+  return sql<number>`coalesce(round(date_part('epoch', ${time}) * 1000)::bigint, 0)`;
 }
 
 const IS_LIVE = sql`${adTable.status} = 'live'`;
@@ -20,6 +21,10 @@ const IS_SEARCHABLE = sql`${IS_LIVE} and num_nulls(${adTable.lat}, ${adTable.lng
 
 const STORED_COLUMNS = [
   'id',
+  'lat',
+  'lng',
+  'rentPcm',
+  'availableFrom',
   'type',
   'billsIncluded',
   'minStayMonths',
@@ -57,18 +62,14 @@ export type SearchableAd = Pick<AdRow, StoredColumn> & {
   boostedUntil: number;
 };
 
-const SEARCHABLE_FIELDS = {
+const SEARCHABLE_AD = jsonRow<SearchableAd>({
   ...(Object.fromEntries(
     STORED_COLUMNS.map((name) => [name, adTable[name]]),
   ) as Pick<typeof adTable, StoredColumn>),
-  lat: sql<number>`${adTable.lat}`,
-  lng: sql<number>`${adTable.lng}`,
-  rentPcm: sql<number>`${adTable.rentPcm}`,
-  availableFrom: sql<string>`to_char(${adTable.availableFrom}, 'YYYY-MM-DD')`,
   publishedAt: millisecondsOrZero(adTable.publishedAt),
   earlyAccessUntil: millisecondsOrZero(adTable.earlyAccessUntil),
   boostedUntil: millisecondsOrZero(adTable.boostedUntil),
-};
+});
 
 function isAmong(column: SQLWrapper, ids: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
@@ -116,7 +117,7 @@ const changesQuery = prepareOnce((db) =>
     .select({
       changeNumber: adChangeTable.changeNumber,
       adId: adChangeTable.adId,
-      ad: SEARCHABLE_FIELDS,
+      ad: sql<SearchableAd | null>`case when ${adTable.id} is not null then ${SEARCHABLE_AD} end`,
     })
     .from(adChangeTable)
     .leftJoin(adTable, and(eq(adTable.id, adChangeTable.adId), IS_SEARCHABLE))
@@ -128,28 +129,23 @@ const changesQuery = prepareOnce((db) =>
     .prepare('search_changes'),
 );
 
-export async function dbGetAdChanges({
+export function dbGetAdChanges({
   after,
   limit,
 }: {
   after: ChangePosition;
   limit: number;
 }): Promise<AdChange[]> {
-  const rows = await changesQuery().execute({ ...after, limit });
-  return rows.map(({ changeNumber, adId, ad }) => ({
-    changeNumber,
-    adId,
-    ad: ad?.id ? (ad as SearchableAd) : null,
-  }));
+  return changesQuery().execute({ ...after, limit });
 }
 
 /** Each with the users who must not be alerted to it: its owner, and any who have hidden it. */
 export function dbGetAdsToAnnounce(
   ids: string[],
-): Promise<(SearchableAd & { exceptUserIds: string[] })[]> {
+): Promise<{ ad: SearchableAd; exceptUserIds: string[] }[]> {
   return getDb()
     .select({
-      ...SEARCHABLE_FIELDS,
+      ad: SEARCHABLE_AD,
       exceptUserIds: sql<
         string[]
       >`(array(select user_id from ${adMarkTable} where ad_id = ad.id and mark = 'hidden') || ad.owner_id)::text[]`,
