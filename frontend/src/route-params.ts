@@ -23,8 +23,11 @@ export type StackParams = {
   Ad: { adId: string };
   Gallery: { adId: string; index?: number };
   AdEditor: { adId?: string } | undefined;
-  Thread: { conversationId: string } | { adId: string; roomWantedId?: string };
-  Upgrade: undefined;
+  Thread:
+    | { conversationId?: string; adId?: string; roomWantedId?: string }
+    | undefined;
+  /** The ad whose early contact led here. */
+  Upgrade: { adId?: string } | undefined;
   Report: { adId: string };
   Feedback: undefined;
   RoomWanted: undefined;
