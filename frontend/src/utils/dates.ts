@@ -58,3 +58,8 @@ export function formatTimeAgo({ timestamp, now }: Moment): string {
   if (differenceInMinutes(now, timestamp) < 1) return t('common.time.justNow');
   return formatDistanceStrict(timestamp, now, { addSuffix: true });
 }
+
+/** "Sat 9 Jan, 18:30". */
+export function formatDeadline(timestamp: string): string {
+  return format(timestamp, 'EEE d MMM, HH:mm');
+}
