@@ -31,7 +31,10 @@ export function connectSocket({
       socket.close();
     });
     // A server that dies midway through the handshake raises no connect_error.
-    socket.io.once('close', (reason) => reject(new Error(reason)));
+    // A refusal closes first and raises it just after, so let that win.
+    socket.io.once('close', (reason) =>
+      setImmediate(() => reject(new Error(reason))),
+    );
   });
 }
 
