@@ -14,7 +14,7 @@ import {
 } from '@tanstack/react-query';
 import { adKeys } from './ads';
 import { api } from './client';
-import { queryClient } from './query-client';
+import { KEEP_OFFLINE, queryClient } from './query-client';
 
 export const conversationKeys = {
   all: ['conversations'],
@@ -25,6 +25,7 @@ export const conversationKeys = {
 };
 
 const inboxQuery = infiniteQueryOptions({
+  ...KEEP_OFFLINE,
   queryKey: conversationKeys.inbox,
   queryFn: async ({ pageParam: cursor }) =>
     (await api.get<InboxPage>('conversations', { params: { cursor } })).data,
@@ -54,11 +55,12 @@ export async function refetchAfresh(
 
 export function useConversation(id: string): UseQueryResult<Conversation> {
   return useQuery({
+    ...KEEP_OFFLINE,
     queryKey: conversationKeys.one(id),
     queryFn: async () =>
       (await api.get<Conversation>(`conversations/${encodeURIComponent(id)}`))
         .data,
-    // The inbox's copy fills the header at once, and is all there is offline.
+    // The inbox's copy fills the header at once.
     placeholderData: () =>
       getLatestConversations()?.find((listed) => listed.id === id),
   });

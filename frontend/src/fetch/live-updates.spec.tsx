@@ -7,13 +7,14 @@ import { useOpenThreadStore } from '../stores/open-thread';
 import { useOutboxStore } from '../stores/outbox';
 import {
   buildConversation,
+  buildId,
   buildMessage,
   buildNotice,
   buildProfile,
 } from '../testing/account-builders';
 import { fakeSocket } from '../testing/fake-socket';
-import { http } from '../testing/http';
-import { useInbox } from './conversations';
+import { http, setOffline } from '../testing/http';
+import { conversationKeys, useInbox } from './conversations';
 import { startLiveUpdates } from './live-updates';
 import {
   deliverMessage,
@@ -60,10 +61,10 @@ function readInbox(): { conversations: Conversation[] } {
   };
 }
 
-async function openThread() {
+async function openThread(id = conversationId) {
   const { result, unmount } = await renderHook(
     () => ({
-      transcript: useTranscript(conversationId).data,
+      transcript: useTranscript(id).data,
       inbox: useInbox().data,
     }),
     {
@@ -111,6 +112,26 @@ beforeEach(() => {
 afterEach(() => stop());
 
 describe('a thread', () => {
+  it('shows its copy from before a restart while offline, and then drops what was erased', async () => {
+    const id = buildId(99);
+    const [kept, erased] = [store(), buildMessage({ position: 2 })];
+    queryClient.setQueryData(conversationKeys.messages(id), {
+      messages: [kept, erased],
+      hasOlder: false,
+    });
+    queryClient.setQueryData(conversationKeys.inbox, {
+      pages: [readInbox()],
+      pageParams: [null],
+    });
+    setOffline(true);
+    const thread = await openThread(id);
+    await thread.expectToShow([kept, erased]);
+
+    await act(() => setOffline(false));
+    await receive('connect');
+    await thread.expectToShow([kept]);
+  });
+
   it('fetches every page that it missed on reconnecting', async () => {
     store();
     const thread = await openThread();
@@ -189,11 +210,19 @@ describe('notifications', () => {
     expect(getShownTitles()).toEqual(['Priya']);
   });
 
-  it('announce a message that came during a drop', async () => {
-    await openThread();
-    store();
+  it('announce a message that came during a drop, but not one that was waiting at the start', async () => {
+    const thread = await openThread();
+    store({ body: 'Waiting' });
     await receive('connect');
-    await waitFor(() => expect(getShownTitles()).toEqual(['Priya']));
+    await thread.expectToShow(stored);
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    store({ body: 'Missed' });
+    await receive('connect');
+    await waitFor(() =>
+      expect(schedule.mock.calls.map(([{ content }]) => content.body)).toEqual([
+        'Missed',
+      ]),
+    );
   });
 
   it("skip one's own messages, the open thread, and everything when switched off", async () => {

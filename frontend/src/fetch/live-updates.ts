@@ -5,7 +5,7 @@ import type { PushNotification, PushTarget } from '../device/push-service';
 import { t } from '../locales';
 import { useOpenThreadStore } from '../stores/open-thread';
 import { onSignOut } from '../stores/session';
-import { showToast } from '../utils/toast';
+import { hideToast, showToast } from '../utils/toast';
 import {
   conversationKeys,
   getLatestConversations,
@@ -30,6 +30,7 @@ export function startLiveUpdates({
   open: (target: PushTarget) => void;
 }): () => void {
   const announcedPositions = new Map<string, number>();
+  let hasCaughtUp = false;
 
   async function notify(notification: PushNotification): Promise<void> {
     if (await pushService.show(notification)) return;
@@ -73,8 +74,9 @@ export function startLiveUpdates({
 
   /** What was unread when the app opened shows as a badge. Only what a drop hid is announced. */
   async function catchUpOnMessages(): Promise<void> {
-    const before = getLatestConversations();
+    const before = hasCaughtUp ? getLatestConversations() : undefined;
     await refetchAfresh(conversationKeys.all);
+    hasCaughtUp = true;
     if (!before) return;
     const knownIds = new Set(before.map(({ lastMessage }) => lastMessage?.id));
     for (const { lastMessage, unreadCount } of getLatestConversations() ?? []) {
@@ -113,4 +115,6 @@ export function startLiveUpdates({
   };
 }
 
+// Either may be showing someone's message.
+onSignOut(hideToast);
 onSignOut(() => pushService.dismissAll());

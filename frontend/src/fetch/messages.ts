@@ -13,13 +13,17 @@ import {
 } from '../stores/outbox';
 import { api, REQUEST_TIMEOUT_MS } from './client';
 import { conversationKeys, refetchAfresh } from './conversations';
-import { queryClient } from './query-client';
+import { KEEP_OFFLINE, queryClient } from './query-client';
 import { socket } from './socket';
 
 /** Always an unbroken run, oldest first, so "after the last one" is exactly what is missing. */
 export type Transcript = { messages: Message[]; hasOlder: boolean };
 
+/** A transcript from before a restart is shown but never added to, as messages in it may have been erased. */
+const loadedIds = new Set<string>();
+
 function getTranscript(conversationId: string): Transcript | undefined {
+  if (!loadedIds.has(conversationId)) return undefined;
   return queryClient.getQueryData(conversationKeys.messages(conversationId));
 }
 
@@ -58,6 +62,7 @@ async function fetchTranscript(conversationId: string): Promise<Transcript> {
   const known = getTranscript(conversationId);
   if (!known) {
     const { messages, hasMore } = await fetchPage(conversationId, {});
+    loadedIds.add(conversationId);
     return { messages, hasOlder: hasMore };
   }
   const missed: Message[] = [];
@@ -75,6 +80,7 @@ export function useTranscript(
   conversationId: string,
 ): UseQueryResult<Transcript> {
   return useQuery({
+    ...KEEP_OFFLINE,
     queryKey: conversationKeys.messages(conversationId),
     queryFn: () => fetchTranscript(conversationId),
     staleTime: 0,

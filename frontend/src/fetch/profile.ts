@@ -9,10 +9,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api, postPhoto } from './client';
-import { KEEP_OFFLINE, queryClient } from './query-client';
+import { KEEP_OFFLINE_FIRST, queryClient } from './query-client';
 
 const profileQuery = queryOptions({
-  ...KEEP_OFFLINE,
+  ...KEEP_OFFLINE_FIRST,
   queryKey: ['profile'],
   queryFn: async () => (await api.get<Profile>('profile')).data,
 });
