@@ -30,7 +30,7 @@ export async function getPhotoSize(uri: string): Promise<number> {
   return new File(uri).size;
 }
 
-/** React Native reads the file itself when a form holds a part of this shape. */
+/** React Native reads the file itself from a part of this shape. The server goes by its bytes, not its type. */
 export async function toPhotoForm(uri: string): Promise<FormData> {
   const form = new FormData();
   const part = { uri, name: 'photo.jpg', type: 'image/jpeg' };

@@ -1,13 +1,8 @@
 import { MAX_PHOTO_BYTES } from '@flatshare/contract';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import {
-  discardKeptPhoto,
-  findKeptPhoto,
-  keepPhoto,
-  pickPhotos,
-  takePhoto,
-} from './photos';
+import { discardKeptPhoto, findKeptPhoto, keepPhoto } from './photo-files';
+import { MAX_PICKED_MEGAPIXELS, pickPhotos, takePhoto } from './photos';
 
 const mockDisk = new Map<string, number>();
 
@@ -17,7 +12,7 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate: jest.fn((uri: string) => ({
       release: () => undefined,
@@ -48,12 +43,16 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-function offer(sizes: Record<string, number>): ImagePicker.ImagePickerResult {
+function offer(
+  sizes: Record<string, number>,
+  overrides: Partial<ImagePicker.ImagePickerAsset> = {},
+): ImagePicker.ImagePickerResult {
   for (const [uri, size] of Object.entries(sizes)) mockDisk.set(uri, size);
   const assets = Object.keys(sizes).map((uri) => ({
     uri,
     width: 4000,
     height: 3000,
+    ...overrides,
   }));
   return { canceled: false, assets };
 }
@@ -83,10 +82,37 @@ it('encodes every picked photo as a JPEG within 1600 pixels, in order', async ()
   });
 });
 
-it('takes 10 MB, and explains a byte more or a broken file without losing the rest', async () => {
+it("takes a camera's large file, since only the resized one is uploaded", async () => {
   library.mockResolvedValue(
-    offer({ over: MAX_PHOTO_BYTES + 1, broken: 10, exact: MAX_PHOTO_BYTES }),
+    offer({ camera: MAX_PHOTO_BYTES * 3 }, { width: 8064, height: 6048 }),
   );
+  expect((await pickPhotos({ limit: 1 })).photos).toEqual([
+    { uri: 'camera.jpeg' },
+  ]);
+});
+
+it('keeps a PNG as one, so that its transparency is not made black', async () => {
+  library.mockResolvedValue(offer({ plan: 1 }, { mimeType: 'image/png' }));
+  expect((await pickPhotos({ limit: 1 })).photos).toEqual([
+    { uri: 'plan.png' },
+  ]);
+});
+
+it('refuses too many pixels without decoding them', async () => {
+  const width = MAX_PICKED_MEGAPIXELS * 100;
+  library.mockResolvedValue(offer({ a: 1 }, { width, height: 10_001 }));
+  expect((await pickPhotos({ limit: 1 })).problems).toEqual([
+    expect.stringContaining('over 120 megapixels'),
+  ]);
+  expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
+  library.mockResolvedValue(offer({ a: 1 }, { width, height: 10_000 }));
+  expect((await pickPhotos({ limit: 1 })).photos).toHaveLength(1);
+});
+
+it('uploads 10 MB, and explains a byte more or a broken file without losing the rest', async () => {
+  mockDisk.set('over.jpeg', MAX_PHOTO_BYTES + 1);
+  mockDisk.set('exact.jpeg', MAX_PHOTO_BYTES);
+  library.mockResolvedValue(offer({ over: 1, broken: 1, exact: 1 }));
   expect(await pickPhotos({ limit: 12 })).toEqual({
     photos: [{ uri: 'exact.jpeg' }],
     problems: [

@@ -19,8 +19,8 @@ import { useRecentsStore } from '../stores/recents';
 import { api, toApiProblem } from './client';
 import { KEEP_OFFLINE, queryClient } from './query-client';
 
-/** At up to about 10 kB each, well inside the 2 MB that Android allows one key. */
-export const MAX_KEPT_ADS = 80;
+/** At up to about 10 kB each, which leaves room offline for the rest. */
+const MAX_KEPT_ADS = 80;
 
 export const adKeys = {
   all: ['ads'],
@@ -94,8 +94,18 @@ export function useMyAds(): UseQueryResult<MyAd[]> {
   return useQuery(myAdsQuery);
 }
 
+/** Unlike invalidating, this works on a list that was restored from disk and has yet to be shown. */
+export async function reloadMyAds(): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: adKeys.mine });
+  await queryClient.prefetchQuery({
+    ...myAdsQuery,
+    staleTime: 0,
+    networkMode: 'always',
+  });
+}
+
 /** Shows a change to one's own ad in every place that holds it, without waiting for a refetch. */
-export function showOwnAd(ad: Ad): void {
+function showOwnAd(ad: Ad): void {
   queryClient.setQueryData(myAdsQuery.queryKey, (ads) => {
     if (!ads) return undefined;
     return ads.some(({ id }) => id === ad.id)

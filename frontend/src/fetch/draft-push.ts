@@ -1,6 +1,6 @@
 import { isOpenToChanges, MAX_PHOTOS_PER_AD } from '@flatshare/contract';
 import isEqual from 'fast-deep-equal';
-import { findKeptPhoto } from '../device/photos';
+import { findKeptPhoto } from '../device/photo-files';
 import { t } from '../locales';
 import {
   findDraft,

@@ -1,6 +1,6 @@
 import type { Ad } from '@flatshare/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { discardKeptPhoto } from '../device/photos';
+import { discardKeptPhoto } from '../device/photo-files';
 import {
   editDraft,
   editDraftForm,

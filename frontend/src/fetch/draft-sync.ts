@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import uuid from 'react-native-uuid';
-import { findKeptPhoto } from '../device/photos';
+import { findKeptPhoto } from '../device/photo-files';
 import { t } from '../locales';
 import { useConnectionStore } from '../stores/connection';
 import {
@@ -24,7 +24,7 @@ import {
   mayExistOnServer,
   needsSync,
 } from '../utils/draft';
-import { adKeys, deleteAd, moveAd } from './ads';
+import { adKeys, deleteAd, moveAd, reloadMyAds } from './ads';
 import {
   checkPostcode,
   pullDraft,
@@ -42,7 +42,7 @@ export const SYNC_DELAY_MS = 1200;
 export const SYNC_RETRY_MS = 20_000;
 
 /** `stopped` means that the draft itself now shows why: a hold, or an answer to fix. */
-export type SyncOutcome = 'done' | 'stopped' | SyncFailure;
+type SyncOutcome = 'done' | 'stopped' | SyncFailure;
 
 const queues = new Map<string, Promise<unknown>>();
 
@@ -105,10 +105,7 @@ async function commit(id: string): Promise<SyncOutcome> {
   if (refusal) return refusal;
   if (!isEditOfPublishedAd(draft)) await moveAd({ adId: id, status: 'live' });
   // Waits for the list, so that My ads never shows the ad as it was.
-  await queryClient.invalidateQueries({
-    queryKey: adKeys.mine,
-    refetchType: 'all',
-  });
+  await reloadMyAds();
   void queryClient.invalidateQueries({ queryKey: adKeys.details });
   removeDraft(id);
   return 'done';
@@ -189,7 +186,10 @@ export function startDraftSync(ownerId: string): () => void {
   }
 
   const retries = setInterval(retry, SYNC_RETRY_MS);
-  const stopWatchingDrafts = useDraftsStore.subscribe(scheduleSync);
+  const stopWatchingDrafts = useDraftsStore.subscribe(() => {
+    // A change read from storage is another tab's, and that tab sends it.
+    if (useDraftsStore.persist.hasHydrated()) scheduleSync();
+  });
   const stopWatchingConnection = useConnectionStore.subscribe(retry);
   scheduleSync();
 

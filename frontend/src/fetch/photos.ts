@@ -1,6 +1,6 @@
 import type { Photo } from '@flatshare/contract';
 import { useQueries } from '@tanstack/react-query';
-import { findKeptPhoto } from '../device/photos';
+import { findKeptPhoto } from '../device/photo-files';
 import type { DraftPhoto } from '../utils/draft';
 import { deleteIfPresent } from './ads';
 import { api, postPhoto, toServerUrl } from './client';

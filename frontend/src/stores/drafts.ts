@@ -1,10 +1,12 @@
 import type { Ad, AdProblems } from '@flatshare/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { differenceInDays } from 'date-fns';
 import uuid from 'react-native-uuid';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useShallow } from 'zustand/react/shallow';
-import { discardKeptPhoto, keepPhoto } from '../device/photos';
+import { onChangeInOtherTab } from '../device/other-tabs';
+import { discardKeptPhoto, keepPhoto } from '../device/photo-files';
 import type { AdForm } from '../utils/ad-form';
 import type { AdStep } from '../utils/ad-steps';
 import {
@@ -15,6 +17,8 @@ import {
   isBlankDraft,
 } from '../utils/draft';
 import { onSignOut } from './session';
+
+const STORAGE_KEY = 'drafts';
 
 export type SyncFailure = {
   code?: string;
@@ -52,7 +56,7 @@ async function writeToPhone(key: string, value: string): Promise<void> {
 /** Every account's drafts on this phone. Read them through the functions below, which take the owner. */
 export const useDraftsStore = create<{ drafts: Draft[] }>()(
   persist(() => ({ drafts: [] as Draft[] }), {
-    name: 'drafts',
+    name: STORAGE_KEY,
     storage: createJSONStorage(() => ({
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),
@@ -62,6 +66,8 @@ export const useDraftsStore = create<{ drafts: Draft[] }>()(
       useDraftActivityStore.setState({ isRestored: true }),
   }),
 );
+
+onChangeInOtherTab(STORAGE_KEY, () => void useDraftsStore.persist.rehydrate());
 
 type DraftKey = { id: string | undefined; ownerId: string | undefined };
 
@@ -118,7 +124,7 @@ export function updateDraft(id: string, change: (draft: Draft) => Draft): void {
   );
 }
 
-export function removeDrafts(isUnwanted: (draft: Draft) => boolean): void {
+function removeDrafts(isUnwanted: (draft: Draft) => boolean): void {
   changeDrafts((drafts) => drafts.filter((draft) => !isUnwanted(draft)));
 }
 
@@ -155,8 +161,12 @@ export async function addDraftPhoto({
 
 export function startDraft(ownerId: string): string {
   const id = uuid.v4();
-  removeDrafts(isBlankDraft);
-  putDraft(createBlankDraft({ id, ownerId, now: Date.now() }));
+  const now = Date.now();
+  // A newer blank one may still be open in another tab.
+  removeDrafts(
+    (draft) => isBlankDraft(draft) && differenceInDays(now, draft.editedAt) > 0,
+  );
+  putDraft(createBlankDraft({ id, ownerId, now }));
   return id;
 }
 

@@ -54,6 +54,7 @@ export const common = {
   time: { justNow: 'just now', yesterday: 'Yesterday', today: 'Today' },
   photos: {
     tooLarge: 'A photo was left out because it is over 10 MB.',
+    tooManyPixels: 'A photo was left out because it is over %{max} megapixels.',
     tooMany: {
       one: 'There was room for only one more photo.',
       other: 'There was room for only %{count} more photos.',
