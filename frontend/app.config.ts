@@ -49,6 +49,9 @@ function requireServer(): void {
 function withRequiredSettings(config: Parameters<ConfigPlugin>[0]): ExpoConfig {
   const withIos = withInfoPlist(config, (mod) => {
     requireServer();
+    if (!isServerSecure)
+      mod.modResults.NSLocalNetworkUsageDescription =
+        'This build talks to a server on your own network.';
     return mod;
   });
   return withAndroidManifest(withIos, (mod) => {

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppFrame } from './components/app-frame';
 import { CrashBoundary } from './components/crash-boundary';
+import { watchLinks } from './device/opening-link';
 import { watchConnection } from './fetch/connection';
 import { restoreKeptQueries } from './fetch/query-client';
 import { RootNavigator } from './navigation/root-navigator';
@@ -21,6 +22,7 @@ const startUp = Promise.allSettled([
 
 export function App(): ReactNode {
   const [isReady, setIsReady] = useState(false);
+  useEffect(watchLinks, []);
   useEffect(() => {
     void startUp.then(() => {
       setIsReady(true);

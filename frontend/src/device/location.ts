@@ -10,7 +10,7 @@ const RECENT_FIX_MS = 5 * 60_000;
 export type LocationPermission =
   'undetermined' | 'granted' | 'denied' | 'blocked';
 
-export type LocationResult =
+type LocationResult =
   { outcome: 'found'; point: Point } | { outcome: 'denied' | 'unavailable' };
 
 const permissionListeners = new Set<(latest: LocationPermission) => void>();

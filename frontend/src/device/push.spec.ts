@@ -44,6 +44,9 @@ it('neither asks again nor shows anything after a final denial', async () => {
 it('shows a notification at once, one for each target', async () => {
   setPermission({ granted: true, canAskAgain: true });
   expect(await pushService.show(notification)).toBe(true);
+  expect(system.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
   expect(system.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: `conversation:${target.id}`,
     content: { title: 'Priya', body: 'Hello', data: target },

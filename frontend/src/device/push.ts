@@ -14,16 +14,19 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** Android needs one before it will prompt, and files a notification without one under "Miscellaneous". */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: t('messages.push.channel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 /** The local version: the app raises each notification itself, so only while it runs. */
 export const pushService: PushService = {
   async register() {
-    // Android shows its permission prompt only once a channel exists.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: t('messages.push.channel'),
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    await createChannel();
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted || !canAskAgain) return granted;
     return (await Notifications.requestPermissionsAsync()).granted;
@@ -31,6 +34,8 @@ export const pushService: PushService = {
 
   async show({ title, body, target }) {
     if (!(await Notifications.getPermissionsAsync()).granted) return false;
+    // Before Android 13 permission is there from the start, so nothing has registered.
+    await createChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: `${target.kind}:${target.id}`,
       content: { title, body, data: target },

@@ -1,8 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 const TOKEN_KEY = 'flatshare.token';
 
-export function readToken(): Promise<string | null> {
+export async function readToken(): Promise<string | null> {
+  // The iOS keychain outlives the app, but a fresh install must start signed out.
+  const isFreshInstall = (await AsyncStorage.getAllKeys()).length === 0;
+  if (isFreshInstall) await eraseToken();
   return SecureStore.getItemAsync(TOKEN_KEY);
 }
 

@@ -5,6 +5,7 @@ import { toPhotoForm } from '../device/photo-files';
 import { SERVER_URL } from '../device/server-address';
 import { t } from '../locales';
 import { endSession, useSessionStore } from '../stores/session';
+import { showToast } from '../utils/toast';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -53,6 +54,11 @@ export function toApiProblem(error: unknown): ApiProblem {
     error.code === AxiosError.ETIMEDOUT;
   const code = isTimeout ? 'timeout' : 'offline';
   return { code, message: t(`common.problem.${code}`) };
+}
+
+/** For a mutation's `onError`. */
+export function showProblem(error: Error): void {
+  showToast({ message: toApiProblem(error).message });
 }
 
 export async function postPhoto<Reply>({

@@ -34,7 +34,7 @@ import { api, toApiProblem } from './client';
 import { queryClient } from './query-client';
 import { refreshAfterHiding } from './search';
 
-export const markKeys = {
+const markKeys = {
   all: ['marks'],
   ids: ['marks', 'ids'],
   lists: ['marks', 'lists'],

@@ -11,9 +11,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useSearchStore } from '../stores/search';
-import { api, toApiProblem } from './client';
+import { api, showProblem } from './client';
 import { KEEP_OFFLINE, queryClient } from './query-client';
-import { showToast } from '../utils/toast';
 
 export const savedSearchKeys = { all: ['saved-searches'] } as const;
 
@@ -43,10 +42,6 @@ function patchListed(id: string, patch: Partial<SavedSearch>): void {
   );
 }
 
-function showFailure(error: Error): void {
-  showToast({ message: toApiProblem(error).message });
-}
-
 export function useSaveSearch(): UseMutationResult<
   SavedSearch,
   Error,
@@ -60,7 +55,7 @@ export function useSaveSearch(): UseMutationResult<
         saved,
         ...searches.filter(({ id }) => id !== saved.id),
       ]),
-    onError: showFailure,
+    onError: showProblem,
   });
 }
 
@@ -71,7 +66,7 @@ export function useDeleteSavedSearch(): UseMutationResult<void, Error, string> {
     },
     onSuccess: (_, id) =>
       changeList((searches) => searches.filter((search) => search.id !== id)),
-    onError: showFailure,
+    onError: showProblem,
   });
 }
 
@@ -90,7 +85,7 @@ export function useSetNotify(
     scope: { id },
     mutationFn: (notify) => editSavedSearch(id, { notify }),
     onSuccess: (_, notify) => patchListed(id, { notify }),
-    onError: showFailure,
+    onError: showProblem,
   });
 }
 

@@ -128,7 +128,7 @@ export function refreshAfterHiding({
   });
 }
 
-export type LiveSummary = {
+type LiveSummary = {
   summary: SearchSummary | undefined;
   /** The figures still belong to the previous criteria. */
   isOutdated: boolean;

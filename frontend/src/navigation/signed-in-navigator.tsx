@@ -23,6 +23,12 @@ import { navigationRef, useBackgroundWork } from './use-background-work';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // iOS 26 swipes back from anywhere, which would take drags from the rent slider and the drawing pad.
+  fullScreenGestureEnabled: false,
+};
+
 export function SignedInNavigator(): ReactNode {
   const [canNavigate, setCanNavigate] = useState(false);
   useBackgroundWork({ canNavigate });
@@ -35,7 +41,7 @@ export function SignedInNavigator(): ReactNode {
       theme={toNavigationTheme(useAppTheme())}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Ad" component={AdScreen} />

@@ -1,4 +1,7 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  StackActions,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { PushTarget } from '../device/push-service';
 import { useDraftSync } from '../fetch/draft-sync';
@@ -8,13 +11,16 @@ import { watchPurchases } from '../fetch/purchases';
 import { openSavedSearch } from '../fetch/saved-searches';
 import { t } from '../locales';
 import type { StackParams } from '../route-params';
+import { useOpenThreadStore } from '../stores/open-thread';
 import { showToast } from '../utils/toast';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
 async function openTarget({ kind, id }: PushTarget): Promise<void> {
   if (kind === 'conversation') {
-    navigationRef.navigate('Thread', { conversationId: id });
+    if (useOpenThreadStore.getState().conversationId === id) return;
+    // Navigating would reuse an open thread's screen, and lose what is typed in it.
+    navigationRef.dispatch(StackActions.push('Thread', { conversationId: id }));
   } else if (kind === 'own_ad') {
     navigationRef.navigate('Tabs', { screen: 'MyAds' }, { pop: true });
   } else if (await openSavedSearch(id)) {

@@ -16,7 +16,7 @@ export const MAX_OFFLINE_SAVED = 200;
 
 type Marks = Record<string, KeptMark>;
 
-export type MarksState = {
+type MarksState = {
   /** What the screen shows: the server's marks, under the taps that it has yet to answer. */
   marks: Marks;
   /** For each ad with a tap on its way, the mark to go back to. */

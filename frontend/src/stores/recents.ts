@@ -7,7 +7,7 @@ import { onSignOut } from './session';
 // Together about 140 kB, well inside the 2 MB that Android allows one key.
 export const MAX_RECENT_ADS = 20;
 export const MAX_SEEN_ADS = 2500;
-export const MAX_RECENT_SEARCHES = 5;
+const MAX_RECENT_SEARCHES = 5;
 
 export type RecentSearch = { criteria: Criteria; sort: Sort };
 

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { onSignOut } from './session';
 
-export type SearchView = 'list' | 'map';
+type SearchView = 'list' | 'map';
 export type MyPlace = Point & { label: string };
 export type Where = Pick<Criteria, 'areas' | 'bbox' | 'polygon'>;
 

@@ -24,10 +24,12 @@ async function restart(): Promise<string | null> {
   return useSessionStore.getState().token;
 }
 
+beforeEach(() => AsyncStorage.setItem('offline-queries', '{}'));
+
 it('keeps the token in the secure store, and nowhere else, across a restart', async () => {
   await beginSession('secret');
   expect(await restart()).toBe('secret');
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['offline-queries']);
   // The secure store throws on any other character in a key.
   expect(jest.mocked(SecureStore.setItemAsync).mock.calls[0]?.[0]).toMatch(
     /^[\w.-]+$/,
@@ -37,5 +39,11 @@ it('keeps the token in the secure store, and nowhere else, across a restart', as
 it('is still signed out after a restart', async () => {
   await beginSession('secret');
   await endSession();
+  expect(await restart()).toBeNull();
+});
+
+it('starts signed out after a reinstall, which the keychain outlives', async () => {
+  await beginSession('secret');
+  await AsyncStorage.clear();
   expect(await restart()).toBeNull();
 });

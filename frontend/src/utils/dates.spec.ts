@@ -10,7 +10,7 @@ import {
 const now = new Date(2027, 8, 15, 0, 30);
 
 // Jest cannot change the time zone. e2e/room-wanted.spec.ts runs these in three real ones.
-it('reads and writes any calendar day unchanged, at local noon', () => {
+it('reads and writes any calendar day unchanged, at local noon', async () => {
   const days = fc
     .date({
       min: new Date('2000-01-01'),
@@ -18,7 +18,7 @@ it('reads and writes any calendar day unchanged, at local noon', () => {
       noInvalidDate: true,
     })
     .map((date) => date.toISOString().slice(0, 10));
-  fc.assert(
+  await fc.assert(
     fc.property(days, (day) => {
       expect(toCalendarDate(fromCalendarDate(day))).toBe(day);
       expect(fromCalendarDate(day).getHours()).toBe(12);

@@ -25,7 +25,7 @@ type ServerCopy = {
 };
 
 /** Why a draft must not sync until its owner has chosen what to do. */
-export type DraftHold = { kind: 'conflict'; theirs: Ad } | { kind: 'gone' };
+type DraftHold = { kind: 'conflict'; theirs: Ad } | { kind: 'gone' };
 
 /** The phone's working copy of an ad: a new one, or unsaved edits of a published one. */
 export type Draft = {

@@ -4,7 +4,7 @@ import {
   type PublicProfile,
 } from '@flatshare/contract';
 
-export type FitPoint = {
+type FitPoint = {
   kind:
     | 'ageInRange'
     | 'flatmatesOlder'
