@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { homedir } from 'node:os';
 import path from 'node:path';
+import { HEAP_FLAGS } from './lib/heap-flags.js';
 import { fromRoot } from './lib/paths.js';
 import { run, runScript } from './lib/processes.js';
 import { provideNode } from './lib/toolchain.js';
@@ -12,6 +13,7 @@ await runScript(async () => {
   const { code } = await run(
     [
       path.join(nodeFolder, 'node'),
+      ...HEAP_FLAGS,
       fromRoot('release/backend/dist/main.js'),
       ...process.argv.slice(2),
     ],

@@ -7,6 +7,7 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 import { fingerprint } from './fingerprint.js';
+import { HEAP_FLAGS } from './heap-flags.js';
 import { fromRoot, ROOT } from './paths.js';
 import { run, runQuietly } from './processes.js';
 import { withProgress } from './progress.js';
@@ -122,6 +123,11 @@ export async function build() {
  * @param {import('./processes.js').RunOptions & { args?: string[] }} [options]
  */
 export async function runServer({ args = [], ...options } = {}) {
-  const node = ['node', '--enable-source-maps', 'backend/dist/main.js'];
+  const node = [
+    'node',
+    ...HEAP_FLAGS,
+    '--enable-source-maps',
+    'backend/dist/main.js',
+  ];
   return (await run([...node, ...args], options)).code;
 }

@@ -5,6 +5,8 @@ import {
   type Sort,
 } from '@flatshare/contract';
 import type { AdBlock } from './read-model/ad-block.ts';
+import { between, type ColumnTest } from './read-model/column-test.ts';
+import { COLUMNS } from './read-model/columns.ts';
 import { milesToBox } from './read-model/regions.ts';
 
 /** Ads come in rising order of their key, and then of their id. */
@@ -12,6 +14,8 @@ export type Order = {
   keyOf: (block: AdBlock, slot: number) => number;
   /** No ad in the block that is still to be shown has a lower key. */
   lowestKeyIn: (block: AdBlock) => number;
+  /** A quick test that every ad with this key or a lower one passes. */
+  toShortlistTest?: (key: number) => ColumnTest;
 };
 
 /** The boosts that ran at the first page. Later pages keep to them, so that no ad changes place. */
@@ -41,16 +45,25 @@ function newestFirst({
   };
 }
 
+const RENT_WEIGHT = 2 ** 32;
+
 /** Among equal rents the newest comes first. */
 function byRent(direction: 1 | -1): Order {
   function toKey(rentPcm: number, publishedAt: number): number {
-    return direction * rentPcm * 2 ** 32 - Math.floor(publishedAt / 1000);
+    return direction * rentPcm * RENT_WEIGHT - Math.floor(publishedAt / 1000);
   }
   return {
     keyOf: (block, slot) =>
       toKey(block.rentPcm.values[slot]!, block.publishedAt.values[slot]!),
     lowestKeyIn: ({ rentPcm, publishedAt }) =>
       toKey(direction === 1 ? rentPcm.min : rentPcm.max, publishedAt.max),
+    toShortlistTest(key) {
+      const rentPcm = Math.abs(Math.ceil(key / RENT_WEIGHT));
+      return between(
+        COLUMNS.rentPcm,
+        direction === 1 ? { max: rentPcm } : { min: rentPcm },
+      );
+    },
   };
 }
 

@@ -9,6 +9,7 @@ import { readCursor, writeCursor } from '../cursor.ts';
 import { toOrder } from './orders.ts';
 import type { IndexedAd } from './read-model/ad-block.ts';
 import type { AdIndex, Filter } from './read-model/ad-index.ts';
+import { applyColumnTest, type ColumnTest } from './read-model/column-test.ts';
 
 export type IndexedPage = {
   total: number;
@@ -50,8 +51,11 @@ export function findPage({
   // One more than a page, to learn whether another follows.
   const best: Ranked[] = [];
   let worstKey = Infinity;
+  let shortlistTest: ColumnTest | undefined;
   const total = index.scan(filter, (block, matches) => {
     if (order.lowestKeyIn(block) > worstKey) return;
+    if (shortlistTest) applyColumnTest(shortlistTest, block, matches);
+    const worstBefore = worstKey;
     for (const slot of matches.list()) {
       const key = order.keyOf(block, slot);
       if (key > worstKey || key < afterKey) continue;
@@ -65,6 +69,8 @@ export function findPage({
       if (best.length > PAGE_SIZE + 1) best.pop();
       worstKey = best[PAGE_SIZE]?.key ?? Infinity;
     }
+    if (worstKey < worstBefore)
+      shortlistTest = order.toShortlistTest?.(worstKey);
   });
 
   const last = best.length > PAGE_SIZE ? best[PAGE_SIZE - 1] : undefined;
