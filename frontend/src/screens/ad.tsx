@@ -84,7 +84,7 @@ function LoadedAd({
       }
       footer={<ContactBar ad={ad} card={card} />}
     >
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <PhotoCarousel
           pictures={ad.photos.map(toPicture)}
           onOpen={(index) => navigation.navigate('Gallery', { adId, index })}

@@ -25,7 +25,7 @@ beforeEach(resetSearchStores);
 
 it.each([
   ['seeker', ['Room wanted', 'Post an ad']],
-  ['advertiser', ['Post an ad', 'Rooms wanted']],
+  ['advertiser', ['Rooms wanted', 'Post an ad']],
 ] as const)(
   'starts empty, with the actions of a new %s',
   async (role, actions) => {
@@ -35,8 +35,8 @@ it.each([
     expect(
       await screen.findByText('Start by searching an area.'),
     ).toBeOnTheScreen();
-    const tiles = screen.getAllByText(/^(Post an ad|Rooms? wanted)$/);
-    expect(tiles.map(({ props }) => props.children)).toEqual(actions);
+    const offered = screen.getAllByText(/^(Post an ad|Rooms? wanted)$/);
+    expect(offered.map(({ props }) => props.children)).toEqual(actions);
   },
 );
 

@@ -22,7 +22,6 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   const { isDamaged, dismissDamage } = useSearchLink(props);
   const isFocused = useIsFocused();
   const { criteria, sort, view, myPlace, newSince } = useSearchStore();
-  const place = describeWhere(criteria);
   const request = {
     criteria,
     sort,
@@ -46,7 +45,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
   function share(): void {
     const query = toLinkQuery(toLinkParams({ criteria, sort, view }));
     void offerLink({
-      title: t('search.shareTitle', { place }),
+      title: t('search.shareTitle', { place: describeWhere(criteria) }),
       path: `/search?${query}`,
     });
   }
@@ -68,7 +67,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
             }
           >
             <WhereButton
-              place={place}
+              criteria={criteria}
               onPress={() =>
                 navigation.navigate('PlacePicker', { purpose: 'edit-search' })
               }

@@ -19,3 +19,24 @@ export const COLUMN_WIDTH = 560;
 export function useColumnWidth(): number {
   return Math.min(useWindowDimensions().width, COLUMN_WIDTH);
 }
+
+/** Text in a bar has nowhere to wrap to, so it follows the phone's text size only this far. */
+export const MAX_BAR_FONT_SCALE = 1.2;
+
+const ROOMY_WIDTH = 350;
+const COLUMNS_WIDTH = 290;
+
+/** The column's width as text sees it: large text leaves as little room as a narrow phone. */
+function useTextWidth(): number {
+  return useColumnWidth() / useWindowDimensions().fontScale;
+}
+
+/** Whether ornaments should make way for words. */
+export function useIsCramped(): boolean {
+  return useTextWidth() < ROOMY_WIDTH;
+}
+
+/** Whether columns of text should go one under another. */
+export function useIsStacked(): boolean {
+  return useTextWidth() < COLUMNS_WIDTH;
+}

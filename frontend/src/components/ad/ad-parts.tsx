@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { space, useAppTheme } from '../../styles';
+import { space, useAppTheme, useIsStacked } from '../../styles';
 import { Icon, type IconName } from '../ui';
 import type { AdFact } from './ad-text';
 
@@ -26,11 +26,12 @@ export function MutedText({
 }
 
 export function TwoColumns({ children }: { children: ReactNode[] }): ReactNode {
+  const isStacked = useIsStacked();
   if (children.length === 0) return null;
   return (
     <View style={styles.columns}>
       {children.map((child, index) => (
-        <View key={index} style={styles.column}>
+        <View key={index} style={isStacked ? styles.wholeRow : styles.column}>
           {child}
         </View>
       ))}
@@ -76,6 +77,7 @@ export function IconLine({
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
   column: { width: '50%', paddingRight: space.sm },
+  wholeRow: { width: '100%' },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   lineText: { flex: 1 },
 });

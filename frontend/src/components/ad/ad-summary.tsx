@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { t } from '../../locales';
-import { radius, space, useAppTheme } from '../../styles';
+import { radius, space, useAppTheme, useIsStacked } from '../../styles';
 import { formatCalendarDate, toCalendarDate } from '../../utils/dates';
 import {
   describeArea,
@@ -26,13 +26,20 @@ function Glance({
   value: string | null;
 }): ReactNode {
   const { colors } = useAppTheme();
+  const isStacked = useIsStacked();
   return (
     <View
       accessible
-      style={[styles.glance, { borderColor: colors.outlineVariant }]}
+      style={[
+        styles.glance,
+        isStacked ? styles.glanceRow : styles.glanceTile,
+        { borderColor: colors.outlineVariant },
+      ]}
     >
-      <Icon name={icon} size={20} color={colors.accent} />
-      <MutedText isSmall style={styles.glanceLabel}>
+      <View style={!isStacked && styles.glanceIcon}>
+        <Icon name={icon} size={20} color={colors.accent} />
+      </View>
+      <MutedText isSmall style={isStacked && styles.fill}>
         {label}
       </MutedText>
       <Text variant="titleSmall">{value ?? t('ad.notStated')}</Text>
@@ -156,13 +163,26 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.sm,
   },
-  rent: { flexGrow: 1, fontWeight: '700' },
+  rent: { flexGrow: 1 },
   title: { marginTop: space.xs, fontSize: 20, lineHeight: 26 },
   subtitle: { fontSize: 15 },
   household: { marginTop: space.xs },
-  glances: { flexDirection: 'row', gap: space.sm, marginTop: space.md },
-  glance: { flex: 1, padding: 10, borderWidth: 1, borderRadius: radius.button },
-  glanceLabel: { marginTop: 6 },
+  glances: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    marginTop: space.md,
+  },
+  glance: { padding: 10, borderWidth: 1, borderRadius: radius.button },
+  glanceTile: { flex: 1 },
+  glanceRow: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  glanceIcon: { marginBottom: 6 },
+  fill: { flex: 1 },
   more: {
     alignSelf: 'flex-start',
     paddingHorizontal: 0,

@@ -44,7 +44,7 @@ export function ContactBar({
     if (conversationId)
       return navigation.navigate('Thread', { conversationId });
     if (!isPremium && isRunning({ until, now: new Date() }))
-      return navigation.navigate('Upgrade');
+      return navigation.navigate('Upgrade', { adId });
     navigation.navigate('Thread', { adId });
   }
 

@@ -1,13 +1,13 @@
-import { type AdCard, isRunning, milesBetween } from '@flatshare/contract';
+import { type AdCard, isRunning } from '@flatshare/contract';
 import { subDays } from 'date-fns';
 import { t } from '../../locales';
 import type { MyPlace } from '../../stores/search';
 import type { IconName, Tone } from '../ui';
 import {
   describeAvailability,
+  describeDistance,
   describeHousehold,
   describeMiles,
-  shortenPlaceLabel,
 } from './card-text';
 
 export const NEW_FOR_DAYS = 7;
@@ -64,7 +64,6 @@ export function getFacts({
   now: Date;
 }): Partial<Record<'household' | 'date' | 'location' | 'distance', Fact>> {
   const household = describeHousehold(ad);
-  const isRough = ad.locationPrecision === 'district';
   const facts: ReturnType<typeof getFacts> = {};
 
   if (household) {
@@ -78,7 +77,7 @@ export function getFacts({
   } else {
     facts.date = { icon: 'message-off-outline', text: t('card.closed') };
   }
-  if (isRough) {
+  if (ad.locationPrecision === 'district') {
     const text = t('card.districtOnly');
     facts.location = { icon: 'map-marker-radius-outline', text };
   } else if (ad.nearestStation) {
@@ -87,10 +86,7 @@ export function getFacts({
     facts.location = { icon: 'train', text };
   }
   if (myPlace) {
-    const text = t(isRough ? 'card.roughlyFromMyPlace' : 'card.fromMyPlace', {
-      miles: describeMiles(Math.max(0.1, milesBetween(ad, myPlace))),
-      place: shortenPlaceLabel(myPlace.label),
-    });
+    const text = describeDistance({ ad, myPlace });
     facts.distance = { icon: 'map-marker-star-outline', text };
   }
   return facts;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { t } from '../../locales';
-import { space, TOUCH_TARGET, useAppTheme } from '../../styles';
+import { space, TOUCH_TARGET, useAppTheme, useIsStacked } from '../../styles';
 import { Tag } from '../ui';
 import type { Badge, getFacts } from './card-content';
 import { CardPhoto, FactLine, PhotoCaption, RentText } from './card-parts';
@@ -26,6 +26,7 @@ export type CardContent = {
 export function FullLayout(content: CardContent): ReactNode {
   const { ad, badges, facts, earlyContactEnd, rentDetail, bills } = content;
   const { colors } = useAppTheme();
+  const isStacked = useIsStacked();
   const muted = { color: colors.onSurfaceVariant };
   return (
     <>
@@ -42,12 +43,14 @@ export function FullLayout(content: CardContent): ReactNode {
         )}
       </CardPhoto>
       <View style={styles.fullBody}>
-        <View style={styles.rentRow}>
-          <View style={styles.rents}>
+        <View style={[styles.rentRow, isStacked && styles.stacked]}>
+          <View style={[styles.rents, !isStacked && styles.fill]}>
             <RentText ad={ad} size={22} />
-            <Text variant="bodyMedium" style={muted}>
-              {rentDetail}
-            </Text>
+            {rentDetail ? (
+              <Text variant="bodyMedium" style={muted}>
+                {rentDetail}
+              </Text>
+            ) : null}
           </View>
           <Tag label={bills} tone={ad.billsIncluded ? 'success' : 'neutral'} />
         </View>
@@ -55,7 +58,11 @@ export function FullLayout(content: CardContent): ReactNode {
           <Text variant="titleMedium" numberOfLines={2}>
             {describeType(ad)} · {describeArea(ad)}
           </Text>
-          <Text variant="bodyMedium" numberOfLines={1} style={muted}>
+          <Text
+            variant="bodyMedium"
+            numberOfLines={isStacked ? 2 : 1}
+            style={muted}
+          >
             {ad.title}
           </Text>
         </View>
@@ -90,12 +97,12 @@ export function CompactLayout(content: CardContent): ReactNode {
         </View>
         <Text
           variant="bodySmall"
-          numberOfLines={1}
+          numberOfLines={2}
           style={{ color: colors.onSurfaceVariant }}
         >
           {[bills, rentDetail].filter(Boolean).join(' · ')}
         </Text>
-        <Text variant="titleSmall" numberOfLines={1}>
+        <Text variant="titleSmall" numberOfLines={2}>
           {describeType(ad)} · {shortenPlaceLabel(ad.areaName)}
         </Text>
         <FactLine fact={facts.household} isSmall />
@@ -115,8 +122,9 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   rentRow: { flexDirection: 'row', gap: space.sm },
+  stacked: { flexDirection: 'column', gap: space.xs },
+  fill: { flex: 1 },
   rents: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

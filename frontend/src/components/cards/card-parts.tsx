@@ -1,13 +1,22 @@
 import { type AdCard, formatPounds } from '@flatshare/contract';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { Text } from 'react-native-paper';
 import { toServerUrl } from '../../fetch/client';
 import { t } from '../../locales';
 import { space, TOUCH_TARGET, useAppTheme } from '../../styles';
 import { Icon, type IconName, Tag } from '../ui';
 import type { Badge, Fact } from './card-content';
+
+/** A browser redraws the list on coming back to it, and would fade every photo in again. */
+const FADE_MS = Platform.OS === 'web' ? 0 : 120;
 
 export function CardPhoto({
   ad: { id, cover },
@@ -34,7 +43,7 @@ export function CardPhoto({
           placeholder={{ blurhash: cover.blurhash }}
           placeholderContentFit="cover"
           recyclingKey={id}
-          transition={120}
+          transition={FADE_MS}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
@@ -71,7 +80,7 @@ export function PhotoCaption({
       <Icon name={icon} size={14} color={colors.onPhoto} />
       <Text
         variant="labelMedium"
-        numberOfLines={1}
+        numberOfLines={2}
         style={[styles.shrink, { color: colors.onPhoto }]}
       >
         {children}
@@ -115,10 +124,12 @@ export function FactLine({
   const color = isHighlighted ? colors.primary : colors.onSurfaceVariant;
   return (
     <View style={styles.fact}>
-      <Icon name={fact.icon} size={isSmall ? 14 : 17} color={color} />
+      <View style={styles.factIcon}>
+        <Icon name={fact.icon} size={isSmall ? 14 : 17} color={color} />
+      </View>
       <Text
         variant={isSmall ? 'bodySmall' : 'bodyMedium'}
-        numberOfLines={1}
+        numberOfLines={2}
         style={[styles.shrink, { color }]}
       >
         {fact.text}
@@ -162,9 +173,9 @@ const styles = StyleSheet.create({
   fact: {
     maxWidth: '100%',
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 6,
   },
+  factIcon: { paddingTop: 1 },
   note: { flexDirection: 'row', gap: space.sm, padding: 10 },
   shrink: { flexShrink: 1 },
 });

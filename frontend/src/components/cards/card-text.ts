@@ -1,11 +1,14 @@
 import {
   type AdCard,
   formatPounds,
+  milesBetween,
+  type Point,
   type RentPeriod,
   toWeeklyPence,
 } from '@flatshare/contract';
 import { format } from 'date-fns';
 import { t } from '../../locales';
+import type { MyPlace } from '../../stores/search';
 import { formatCalendarDate, toCalendarDate } from '../../utils/dates';
 
 export function roundToPounds(pence: number): number {
@@ -153,6 +156,21 @@ export function describeEarlyContact(until: string): string {
 export function describeMiles(miles: number): string {
   if (miles < 0.1) return t('card.underATenth');
   return t('card.miles', { miles: miles.toFixed(miles < 9.95 ? 1 : 0) });
+}
+
+/** "1.2 mi straight-line from Guy's Hospital" */
+export function describeDistance({
+  ad,
+  myPlace,
+}: {
+  ad: Point & { locationPrecision: AdCard['locationPrecision'] | null };
+  myPlace: MyPlace;
+}): string {
+  const isRough = ad.locationPrecision === 'district';
+  return t(isRough ? 'card.roughlyFromMyPlace' : 'card.fromMyPlace', {
+    miles: describeMiles(Math.max(0.1, milesBetween(ad, myPlace))),
+    place: shortenPlaceLabel(myPlace.label),
+  });
 }
 
 /** "Hyde Park" from "Hyde Park, Leeds". */

@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { toApiProblem } from '../../fetch/client';
 import { fetchBestPlace } from '../../fetch/places';
 import type { NewSearch } from '../../stores/search';
-import { radius, space, useAppTheme } from '../../styles';
+import { radius, space, useAppTheme, useIsStacked } from '../../styles';
 import { showToast } from '../../utils/toast';
 import { PRESSED_OPACITY } from '../ui';
 import { CITIES, ROOFTOPS } from './cities';
@@ -17,6 +17,7 @@ export function CityShortcuts({
   onSearch: (search: NewSearch) => void;
 }): ReactNode {
   const { colors } = useAppTheme();
+  const isStacked = useIsStacked();
 
   async function searchCity(name: string): Promise<void> {
     try {
@@ -37,6 +38,7 @@ export function CityShortcuts({
           onPress={() => void searchCity(name)}
           style={({ pressed }) => [
             styles.tile,
+            isStacked && styles.wideTile,
             { backgroundColor: colors.primaryContainer },
             pressed && { opacity: PRESSED_OPACITY },
           ]}
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.button,
   },
+  wideTile: { flexBasis: '45%', maxWidth: '49%' },
   name: { paddingTop: space.sm, paddingLeft: 10, fontWeight: '700' },
   skyline: { width: '100%', aspectRatio: 120 / 64 },
 });

@@ -15,11 +15,7 @@ export function SearchBar({ onPress }: { onPress: () => void }): ReactNode {
         </View>
         <View style={styles.text}>
           <Text variant="titleMedium">{t('home.search')}</Text>
-          <Text
-            variant="bodyMedium"
-            numberOfLines={1}
-            style={{ color: colors.onSurfaceVariant }}
-          >
+          <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
             {t('home.searchHint')}
           </Text>
         </View>

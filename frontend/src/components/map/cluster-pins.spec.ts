@@ -41,8 +41,8 @@ const scenes = fc
   });
 
 describe('clusterPins', () => {
-  it('never lets two pins overlap, at any zoom', () => {
-    fc.assert(
+  it('never lets two pins overlap, at any zoom', async () => {
+    await fc.assert(
       fc.property(scenes, ({ camera, points }) => {
         const boxes = clusterPins({ points, zoom: camera.zoom }).map((pin) => ({
           ...toScreen(pin, { camera, size: SIZE }),
@@ -64,8 +64,8 @@ describe('clusterPins', () => {
     );
   });
 
-  it('puts each point under one pin, which adds their counts and shows the lowest rent', () => {
-    fc.assert(
+  it('puts each point under one pin, which adds their counts and shows the lowest rent', async () => {
+    await fc.assert(
       fc.property(scenes, ({ camera, points }) => {
         const pins = clusterPins({ points, zoom: camera.zoom });
         const gathered = pins.flatMap((pin) => pin.points);
@@ -85,8 +85,8 @@ describe('clusterPins', () => {
     );
   });
 
-  it('stands each pin on one of its own points', () => {
-    fc.assert(
+  it('stands each pin on one of its own points', async () => {
+    await fc.assert(
       fc.property(scenes, ({ camera, points }) =>
         clusterPins({ points, zoom: camera.zoom }).every((pin) =>
           pin.points.some(

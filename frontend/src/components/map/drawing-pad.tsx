@@ -4,6 +4,7 @@ import Svg, { Polyline } from 'react-native-svg';
 import { t } from '../../locales';
 import { space } from '../../styles';
 import { useMapColors } from '../../styles/map-colors';
+import { useHardwareBack } from '../ui';
 import type { Pixel, Viewport } from './camera';
 import { MapPill } from './map-controls';
 import { trailToPolygon } from './outlines';
@@ -25,6 +26,7 @@ export function DrawingPad({
   const [wasTooSmall, setWasTooSmall] = useState(false);
   // Android measures locationX from whatever is under the finger, so only the first is trusted.
   const corner = useRef<Pixel>({ x: 0, y: 0 });
+  useHardwareBack(onCancel);
 
   function start({ nativeEvent }: GestureResponderEvent): void {
     const { pageX, pageY, locationX, locationY } = nativeEvent;

@@ -23,26 +23,26 @@ export function MapMarker({
     [addMarker, element, lat, lng, width, height, zIndex],
   );
 
+  const picture = (
+    <View role="img" aria-label={label} style={{ width, height }}>
+      {children}
+    </View>
+  );
   return createPortal(
     onPress ? (
       <Pressable
         role="button"
-        aria-label={label}
         aria-expanded={isSelected}
         onPress={onPress}
         style={({ pressed }) => ({
-          width,
-          height,
           borderRadius: height / 2,
           transform: [{ scale: pressed ? 0.94 : 1 }],
         })}
       >
-        {children}
+        {picture}
       </Pressable>
     ) : (
-      <View role="img" aria-label={label} style={{ width, height }}>
-        {children}
-      </View>
+      picture
     ),
     element,
   );

@@ -29,12 +29,12 @@ it('frames the visible box with the camera that it came from', () => {
 });
 
 describe('trailToPolygon', () => {
-  it('simplifies any scribble to a polygon that the server accepts', () => {
+  it('simplifies any scribble to a polygon that the server accepts', async () => {
     const pixel = fc.record({
       x: fc.integer({ min: 0, max: 390 }),
       y: fc.integer({ min: 0, max: 700 }),
     });
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.array(pixel, { minLength: 150, maxLength: 600, size: 'max' }),
         (trail) => {

@@ -16,7 +16,7 @@ const COUNT_CHARACTER_WIDTH = 6.6;
 export type PinText = { count: number; rentPcm: number };
 
 export function formatPinRent(rentPcm: number): string {
-  return formatPounds(roundToPounds(rentPcm) * 100);
+  return formatPounds(toWholePounds(rentPcm) * 100);
 }
 
 export function formatPinCount(count: number): string {
@@ -34,7 +34,7 @@ export function getBadgeWidth(count: number): number {
 
 export function getPinWidth({ count, rentPcm }: PinText): number {
   // Counting digits avoids Intl, which is slow on Hermes.
-  const digits = String(roundToPounds(rentPcm)).length;
+  const digits = String(toWholePounds(rentPcm)).length;
   const characters = 1 + digits + (digits > 3 ? 0.5 : 0) + (count > 1 ? 1 : 0);
   const lead =
     count > 1 ? BADGE_INSET + getBadgeWidth(count) + 5 : PILL_PADDING;
@@ -46,6 +46,6 @@ export function getPinWidth({ count, rentPcm }: PinText): number {
   );
 }
 
-function roundToPounds(pence: number): number {
+function toWholePounds(pence: number): number {
   return Math.round(pence / 100);
 }

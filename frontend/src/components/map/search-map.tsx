@@ -7,18 +7,12 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales';
 import { useSearchStore } from '../../stores/search';
 import { space, TOUCH_TARGET } from '../../styles';
 import { useMapColors } from '../../styles/map-colors';
-import {
-  clampZoom,
-  fromScreen,
-  MAX_ZOOM,
-  MIN_ZOOM,
-  type Size,
-  toScreen,
-} from './camera';
+import { clampZoom, MAX_ZOOM, MIN_ZOOM, type Size } from './camera';
 import type { Pin } from './cluster-pins';
 import { DrawingPad } from './drawing-pad';
 import { ControlGroup, type MapAction, MapPill } from './map-controls';
@@ -29,24 +23,24 @@ import { outlineSearch } from './outlines';
 import { MyLocationMarker, MyPlaceMarker } from './own-markers';
 import { isPinSelected, resolvePinPress, type Selection } from './pin-press';
 import { PricePin } from './price-pin';
+import { revealPin } from './reveal-pin';
 import { SelectionCards } from './selection-cards';
 import { useMyLocation } from './use-my-location';
 import { usePins } from './use-pins';
 import { useSearchCamera } from './use-search-camera';
 
 const NEARBY_ZOOM = 13.5;
-/** How much of the bottom of the map the card and its buttons cover. */
-const CARD_CLEARANCE = 260;
 
 type SearchMapProps = { onOpenAd: (adId: string) => void };
 
 /** The search's results as price pins. It fills its parent. */
 export function SearchMap({ onOpenAd }: SearchMapProps): ReactNode {
   const { land } = useMapColors();
+  const { bottom } = useSafeAreaInsets();
   return (
     <MeasuredBox
       testID="search-map"
-      style={[styles.frame, { backgroundColor: land }]}
+      style={[styles.frame, { backgroundColor: land, marginBottom: bottom }]}
     >
       {(size) => <SizedSearchMap size={size} onOpenAd={onOpenAd} />}
     </MeasuredBox>
@@ -96,12 +90,8 @@ function SizedSearchMap({
     const outcome = resolvePinPress({ pin, viewport });
     select('selection' in outcome ? outcome.selection : undefined);
     if ('camera' in outcome) return view.moveTo(outcome.camera);
-    const covered =
-      toScreen(pin, viewport).y -
-      Math.max(size.height / 3, size.height - CARD_CLEARANCE);
-    if (covered <= 0) return;
-    const middle = { x: size.width / 2, y: size.height / 2 + covered };
-    view.moveTo({ ...camera, center: fromScreen(middle, viewport) });
+    const revealing = revealPin({ pin, viewport });
+    if (revealing) view.moveTo(revealing);
   }
 
   // One handler for good, so that no pin redraws because the map around it did.

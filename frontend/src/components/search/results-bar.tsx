@@ -6,7 +6,7 @@ import { Text } from 'react-native-paper';
 import { useSearchSummary } from '../../fetch/search';
 import { t } from '../../locales';
 import { useSearchStore } from '../../stores/search';
-import { space, TOUCH_TARGET, useAppTheme, useColumnWidth } from '../../styles';
+import { space, TOUCH_TARGET, useAppTheme, useIsCramped } from '../../styles';
 import {
   BottomSheet,
   Icon,
@@ -16,8 +16,6 @@ import {
   SegmentedSwitch,
 } from '../ui';
 import { toTotalOptions } from './search-text';
-
-const NARROW_WIDTH = 360;
 
 const VIEW_ICONS = { list: 'view-agenda-outline', map: 'map-outline' } as const;
 
@@ -95,7 +93,7 @@ function SortButton(): ReactNode {
 export function ResultsBar(): ReactNode {
   const { colors } = useAppTheme();
   const { criteria, view, setView } = useSearchStore();
-  const isNarrow = useColumnWidth() < NARROW_WIDTH;
+  const isCramped = useIsCramped();
   const { summary, isOutdated } = useSearchSummary(criteria, {
     isEnabled: useIsFocused(),
   });
@@ -124,11 +122,11 @@ export function ResultsBar(): ReactNode {
         options={(['list', 'map'] as const).map((value) => ({
           value,
           label: t(`search.${value}`),
-          icon: isNarrow ? undefined : VIEW_ICONS[value],
+          icon: VIEW_ICONS[value],
         }))}
         value={view}
         onChange={setView}
-        style={{ minWidth: isNarrow ? 112 : 156 }}
+        style={{ minWidth: isCramped ? 112 : 156 }}
       />
     </View>
   );
@@ -143,12 +141,20 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.sm,
   },
-  results: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  results: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+  },
   total: { fontWeight: '700' },
   sort: {
     flexShrink: 1,
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    // Takes only a line's room when it wraps under the total.
+    marginVertical: -10,
     flexDirection: 'row',
     alignItems: 'center',
   },

@@ -29,6 +29,21 @@ export function describeWhere({ areas = [], polygon, bbox }: Criteria): string {
     .join(', ');
 }
 
+/** The same words, with a lone area's radius apart. */
+export function splitWhere(criteria: Criteria): {
+  place: string;
+  around?: string;
+} {
+  const [area, ...others] = criteria.areas ?? [];
+  if (criteria.polygon || !area?.radiusMiles || others.length > 0) {
+    return { place: describeWhere(criteria) };
+  }
+  return {
+    place: shortenPlaceLabel(area.label || t('search.where.mapArea')),
+    around: t('search.picker.plusMiles', { miles: area.radiusMiles }),
+  };
+}
+
 const MAX_FILTERS_NAMED = 4;
 
 /** "Rooms · Up to £600 pcm" */

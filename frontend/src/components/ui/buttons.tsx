@@ -12,7 +12,7 @@ import { Icon, type IconName } from './icon';
 
 export const PRESSED_OPACITY = 0.7;
 
-type ButtonProps = {
+export type ButtonProps = {
   label: string;
   onPress: () => void;
   icon?: IconName;
@@ -95,19 +95,6 @@ export function TextButton({
   return <LabelledButton {...props} isSmall color={color ?? colors.primary} />;
 }
 
-/** Leave this much under a list, so that its last row clears a FloatingButton. */
-export const FLOATING_BUTTON_CLEARANCE = 96;
-
-export function FloatingButton(props: ButtonProps): ReactNode {
-  const { shadows } = useAppTheme();
-  return (
-    <PrimaryButton
-      {...props}
-      style={[styles.floating, { boxShadow: shadows.floating }, props.style]}
-    />
-  );
-}
-
 export function IconAction({
   icon,
   label,
@@ -161,14 +148,6 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1, textAlign: 'center' },
   pressed: { opacity: PRESSED_OPACITY },
-  floating: {
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.lg,
-    minHeight: 56,
-    paddingRight: 20,
-    borderRadius: 16,
-  },
   iconAction: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { t } from '../../locales';
 import { useAppTheme } from '../../styles';
+import { formatCalendarDate } from '../../utils/dates';
 import { IconAction } from './buttons';
 import { FieldMessage } from './text-field';
 
@@ -16,6 +17,12 @@ export type DateFieldProps = {
   error?: string;
   hint?: string;
 };
+
+export function describeDay(day: DateFieldProps['value']): string {
+  return day
+    ? formatCalendarDate({ day, now: new Date() })
+    : t('common.chooseDate');
+}
 
 /** The label, underline and message that the phone's and the web's date fields share. */
 export function DateFieldFrame({

@@ -6,14 +6,14 @@ import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { t } from '../../locales';
 import { TOUCH_TARGET, useAppTheme } from '../../styles';
-import {
-  formatCalendarDate,
-  fromCalendarDate,
-  toCalendarDate,
-} from '../../utils/dates';
+import { fromCalendarDate, toCalendarDate } from '../../utils/dates';
 import { BottomSheet } from './bottom-sheet';
 import { PRESSED_OPACITY, PrimaryButton } from './buttons';
-import { DateFieldFrame, type DateFieldProps } from './date-field-frame';
+import {
+  DateFieldFrame,
+  type DateFieldProps,
+  describeDay,
+} from './date-field-frame';
 import { Icon } from './icon';
 
 export function DateField(props: DateFieldProps): ReactNode {
@@ -22,9 +22,7 @@ export function DateField(props: DateFieldProps): ReactNode {
   // iOS shows its calendar in a sheet, and this holds the day until Done.
   const [pending, setPending] = useState<Date | null>(null);
   const minimumDate = minimum ? fromCalendarDate(minimum) : undefined;
-  const text = value
-    ? formatCalendarDate({ day: value, now: new Date() })
-    : t('common.chooseDate');
+  const text = describeDay(value);
 
   function open(): void {
     Keyboard.dismiss();

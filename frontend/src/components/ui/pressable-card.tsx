@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -18,6 +23,7 @@ export function PressableCard({
   testID,
   children,
 }: {
+  /** Spoken on phones. A browser names the card by its visible text, which voice control needs. */
   label: string;
   onPress: () => void;
   /** The card's own controls: a screen reader cannot reach a button inside a button. */
@@ -47,7 +53,7 @@ export function PressableCard({
     >
       <Pressable
         role="button"
-        aria-label={label}
+        aria-label={Platform.OS === 'web' ? undefined : label}
         onPress={() => onPress()}
         onPressIn={() => scale.set(withSpring(0.98, SPRING))}
         onPressOut={() => scale.set(withSpring(1, SPRING))}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
-import { radius, space, useAppTheme } from '../../styles';
+import { radius, space, useAppTheme, useIsStacked } from '../../styles';
 import { PRESSED_OPACITY } from './buttons';
 import { Icon, type IconName } from './icon';
 
@@ -107,6 +107,7 @@ export function SwitchRow({
   isDisabled?: boolean;
 }): ReactNode {
   const { colors } = useAppTheme();
+  const isStacked = useIsStacked();
   return (
     <Pressable
       role="switch"
@@ -120,7 +121,7 @@ export function SwitchRow({
         (pressed || isDisabled) && styles.pressed,
       ]}
     >
-      {icon && <Icon name={icon} color={colors.accent} />}
+      {icon && !isStacked && <Icon name={icon} color={colors.accent} />}
       <RowText title={label} subtitle={hint} />
       <SwitchTrack isOn={value} />
     </Pressable>

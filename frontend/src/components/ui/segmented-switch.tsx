@@ -7,7 +7,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Text } from 'react-native-paper';
-import { radius, space, TOUCH_TARGET, useAppTheme } from '../../styles';
+import {
+  radius,
+  space,
+  TOUCH_TARGET,
+  useAppTheme,
+  useIsCramped,
+} from '../../styles';
 import { PRESSED_OPACITY } from './buttons';
 import type { Choice } from './chips';
 import { Icon } from './icon';
@@ -26,6 +32,7 @@ export function SegmentedSwitch<Value>({
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { colors } = useAppTheme();
+  const isCramped = useIsCramped();
   return (
     <View
       role="radiogroup"
@@ -48,7 +55,9 @@ export function SegmentedSwitch<Value>({
               pressed && { opacity: PRESSED_OPACITY },
             ]}
           >
-            {option.icon && <Icon name={option.icon} size={18} color={color} />}
+            {option.icon && !isCramped && (
+              <Icon name={option.icon} size={18} color={color} />
+            )}
             <Text
               variant="labelLarge"
               style={[styles.label, { color }, isSelected && styles.selected]}

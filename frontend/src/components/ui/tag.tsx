@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { radius, space, useAppTheme } from '../../styles';
+import { radius, space, useAppTheme, useIsStacked } from '../../styles';
 import { TextButton } from './buttons';
 import { Icon, type IconName } from './icon';
 
@@ -52,17 +52,25 @@ export function Callout({
   action?: { label: string; onPress: () => void };
 }): ReactNode {
   const { color, backgroundColor } = useToneColors(tone);
+  const isStacked = useIsStacked();
   return (
     <View style={[styles.callout, { backgroundColor }]}>
-      <Icon name={icon} size={20} color={color} />
-      <Text
-        role={tone === 'error' ? 'alert' : undefined}
-        variant="bodyMedium"
-        style={{ color, flex: 1 }}
-      >
-        {message}
-      </Text>
-      {action && <TextButton {...action} color={color} style={styles.action} />}
+      <View style={styles.line}>
+        <Icon name={icon} size={20} color={color} />
+        <Text
+          role={tone === 'error' ? 'alert' : undefined}
+          variant="bodyMedium"
+          style={{ color, flex: 1 }}
+        >
+          {message}
+        </Text>
+        {action && !isStacked && (
+          <TextButton {...action} color={color} style={styles.action} />
+        )}
+      </View>
+      {action && isStacked && (
+        <TextButton {...action} color={color} style={styles.actionBelow} />
+      )}
     </View>
   );
 }
@@ -78,12 +86,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: 6,
   },
-  callout: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: radius.panel,
-  },
+  callout: { padding: space.md, borderRadius: radius.panel },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  actionBelow: { alignSelf: 'flex-end', margin: -space.md, marginTop: 0 },
   action: { maxWidth: '40%', margin: -space.md, marginLeft: -space.sm },
 });

@@ -1,14 +1,17 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { radius, space, useAppTheme } from '../../styles';
 import type { ToastAction } from '../../utils/toast';
 import { TextButton } from './buttons';
+import { useFloatingButtonCount } from './floating-button';
 
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 92;
+const OFFSET_OVER_FLOATING_BUTTON = 156;
 
 function Snackbar({
   text1: message = '',
@@ -56,17 +59,24 @@ const config = {
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const offset =
+    useFloatingButtonCount() > 0 ? OFFSET_OVER_FLOATING_BUTTON : BOTTOM_OFFSET;
+  // The toast library follows the keyboard on iOS only.
   return (
-    <Toast
-      config={config}
-      type="snackbar"
-      position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
-    />
+    <KeyboardStickyView style={styles.layer}>
+      <Toast
+        avoidKeyboard={false}
+        config={config}
+        type="snackbar"
+        position="bottom"
+        bottomOffset={bottom + offset}
+      />
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   snackbar: {
     alignSelf: 'stretch',
     flexDirection: 'row',

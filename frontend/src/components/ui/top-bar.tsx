@@ -5,8 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales';
-import { space, TOUCH_TARGET, useAppTheme } from '../../styles';
+import {
+  MAX_BAR_FONT_SCALE,
+  space,
+  TOUCH_TARGET,
+  useAppTheme,
+  useIsCramped,
+} from '../../styles';
 import { IconAction } from './buttons';
+import { useHardwareBack } from './use-hardware-back';
 
 export function useIsTabScreen(): boolean {
   return use(BottomTabBarHeightContext) !== undefined;
@@ -37,9 +44,11 @@ export function TopBar({
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack();
   const hasBack = !useIsTabScreen() && onBack !== null;
-  // Both sides take the wider one's room, which centres the title.
+  useHardwareBack(onBack);
+  // Both sides take the wider one's room, which centres the title where there is room for that.
   const [actionsWidth, setActionsWidth] = useState(0);
-  const side = !children && { minWidth: Math.max(actionsWidth, TOUCH_TARGET) };
+  const mirroredWidth = useIsCramped() ? 0 : actionsWidth;
+  const side = !children && { minWidth: Math.max(mirroredWidth, TOUCH_TARGET) };
 
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.background }}>
@@ -60,6 +69,7 @@ export function TopBar({
                 role="heading"
                 variant="titleLarge"
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.title}
               >
                 {title}
@@ -87,7 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
   },
   middle: { flex: 1 },
   end: { alignItems: 'flex-end' },

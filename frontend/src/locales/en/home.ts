@@ -24,9 +24,9 @@ export const home = {
   recentlyViewed: 'Recently viewed',
 
   actions: {
-    AdEditor: { title: 'Post an ad', hint: 'A room or a whole place' },
     RoomWanted: { title: 'Room wanted', hint: 'Let advertisers find you' },
     RoomsWanted: { title: 'Rooms wanted', hint: 'See who is looking' },
   },
+  post: 'Post an ad',
   feedback: 'Feedback',
 };

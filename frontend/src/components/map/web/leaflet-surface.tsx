@@ -187,7 +187,6 @@ export function LeafletSurface({
         }}
       />
       <Text
-        numberOfLines={1}
         style={[
           styles.credit,
           { color: colors.quietText, backgroundColor: colors.halo },
@@ -216,6 +215,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 5,
     borderTopLeftRadius: 4,
     fontSize: 9,
-    lineHeight: 14,
+    lineHeight: 12,
+    textAlign: 'right',
   },
 });

@@ -6,7 +6,7 @@ import { useDebounce } from 'use-debounce';
 import { useSearchSummary } from '../../../fetch/search';
 import { t } from '../../../locales';
 import { useSearchStore } from '../../../stores/search';
-import { space } from '../../../styles';
+import { space, useIsStacked } from '../../../styles';
 import { SegmentedSwitch, TextField } from '../../ui';
 import { type ControlProps, singleChipFilter } from './filter';
 import { RentHistogram } from './rent-histogram';
@@ -38,6 +38,7 @@ function LimitField({
 }): ReactNode {
   const [settledProblem] = useDebounce(problem, ERROR_DELAY_MS);
   const otherPeriod = period === 'week' ? 'month' : 'week';
+  const isStacked = useIsStacked();
   const isSet = pcm !== undefined;
   return (
     <TextField
@@ -52,7 +53,7 @@ function LimitField({
           ? `${formatLimit({ pcm, period: otherPeriod })} ${t(`labels.rentPeriod.${otherPeriod}`)}`
           : undefined
       }
-      style={styles.fill}
+      style={!isStacked && styles.fill}
     />
   );
 }
@@ -60,6 +61,7 @@ function LimitField({
 function RentControl({ criteria, onChange }: ControlProps): ReactNode {
   const period = useSearchStore((state) => state.rentPeriod);
   const setPeriod = useSearchStore((state) => state.setRentPeriod);
+  const isStacked = useIsStacked();
   const [typed, setTyped] = useState<TypedLimits>({});
   const limits = { rentMin: criteria.rentMin, rentMax: criteria.rentMax };
   const { problems } = readLimits({ typed, limits, period });
@@ -108,7 +110,7 @@ function RentControl({ criteria, onChange }: ControlProps): ReactNode {
           />
         )}
       </View>
-      <View style={styles.fields}>
+      <View style={!isStacked && styles.fields}>
         {(['rentMin', 'rentMax'] as const).map((limit) => (
           <LimitField
             key={limit}
