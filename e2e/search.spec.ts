@@ -33,7 +33,7 @@ test('filters by a weekly limit, shows it as a chip, and offers a way out of no 
     overrides: { rent: { pence: 675_00, period: 'month' } },
   });
   const page = await openApp({ user: await api.signUp() });
-  await button(page, 'Search an area').click();
+  await button(page, /^Search an area/).click();
   await pickPlace(page, 'leeds');
   await expect(total(page)).toHaveText('2 ads');
 

@@ -1,6 +1,11 @@
 import type { AdCard } from '@flatshare/contract';
 import { memo, type ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { t } from '../../locales';
 import { useIsSeen } from '../../stores/recents';
 import { useSearchStore } from '../../stores/search';
@@ -63,7 +68,12 @@ function Card({
   return (
     <PressableCard
       testID="ad-card"
-      label={spokenParts.filter(Boolean).join('. ')}
+      // In a browser, voice control needs the name to be the visible text.
+      label={
+        Platform.OS === 'web'
+          ? undefined
+          : spokenParts.filter(Boolean).join('. ')
+      }
       onPress={() => onPress(ad)}
       style={style}
       overlay={

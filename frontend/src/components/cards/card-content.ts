@@ -10,7 +10,7 @@ import {
   describeMiles,
 } from './card-text';
 
-export const NEW_FOR_DAYS = 7;
+const NEW_FOR_DAYS = 7;
 
 export type Badge = { label: string; tone: Tone; icon?: IconName };
 export type Fact = { icon: IconName; text: string };

@@ -8,7 +8,7 @@ import { Icon, PressableCard } from '../ui';
 export function SearchBar({ onPress }: { onPress: () => void }): ReactNode {
   const { colors } = useAppTheme();
   return (
-    <PressableCard label={t('home.search')} onPress={onPress}>
+    <PressableCard onPress={onPress}>
       <View style={styles.bar}>
         <View style={[styles.tile, { backgroundColor: colors.accentFill }]}>
           <Icon name="magnify" size={26} color={colors.onAccent} />

@@ -6,7 +6,7 @@ import { formatPounds } from '@flatshare/contract';
 export const PIN_HEIGHT = 44;
 export const PILL_HEIGHT = 28;
 export const PIN_MARGIN = 5;
-export const PILL_PADDING = 9;
+const PILL_PADDING = 9;
 export const BADGE_HEIGHT = 20;
 export const BADGE_INSET = 3;
 

@@ -9,7 +9,7 @@ import { Callout, Chip, IconAction, ListRow, Screen } from '../ui';
 import { isSpot, toAreaAround } from './areas';
 import { PlaceSearch } from './place-search';
 
-export function pinMyPlace({ label, lat, lng }: MyPlace): void {
+function pinMyPlace({ label, lat, lng }: MyPlace): void {
   useSearchStore.getState().setMyPlace({ label, lat, lng });
   const place = shortenPlaceLabel(label);
   showToast({ message: t('search.myPlace.pinned', { place }) });

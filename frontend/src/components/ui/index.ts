@@ -1,3 +1,4 @@
+export { showProblem } from '../../fetch/client';
 export * from './avatar';
 export * from './bottom-sheet';
 export * from './buttons';

@@ -1,10 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  Platform,
-  Pressable,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -23,8 +18,8 @@ export function PressableCard({
   testID,
   children,
 }: {
-  /** Spoken on phones. A browser names the card by its visible text, which voice control needs. */
-  label: string;
+  /** Without one, the card is named by its text. */
+  label?: string;
   onPress: () => void;
   /** The card's own controls: a screen reader cannot reach a button inside a button. */
   overlay?: ReactNode;
@@ -53,7 +48,7 @@ export function PressableCard({
     >
       <Pressable
         role="button"
-        aria-label={Platform.OS === 'web' ? undefined : label}
+        aria-label={label}
         onPress={() => onPress()}
         onPressIn={() => scale.set(withSpring(0.98, SPRING))}
         onPressOut={() => scale.set(withSpring(1, SPRING))}

@@ -5,14 +5,8 @@ import { toApiProblem } from '../../fetch/client';
 import { t } from '../../locales';
 import { useIsOffline } from '../../stores/connection';
 import { space, useAppTheme } from '../../styles';
-import { showToast } from '../../utils/toast';
 import { SecondaryButton } from './buttons';
 import { Icon, type IconName } from './icon';
-
-/** For a mutation's `onError`. */
-export function showProblem(error: Error): void {
-  showToast({ message: toApiProblem(error).message });
-}
 
 export function LoadingState(): ReactNode {
   const { colors } = useAppTheme();

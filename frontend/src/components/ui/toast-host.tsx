@@ -62,8 +62,12 @@ export function ToastHost(): ReactNode {
   const offset =
     useFloatingButtonCount() > 0 ? OFFSET_OVER_FLOATING_BUTTON : BOTTOM_OFFSET;
   // The toast library follows the keyboard on iOS only.
+  // As a style, box-none would be lost on the web, where animated views inline their styles.
   return (
-    <KeyboardStickyView style={styles.layer}>
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
       <Toast
         avoidKeyboard={false}
         config={config}
@@ -76,7 +80,6 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   snackbar: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -6,7 +6,7 @@ export const home = {
     both: 'Find a home or a flatmate',
   },
   search: 'Search an area',
-  searchHint: 'Town, postcode, station or campus',
+  searchHint: 'Town, postcode or campus',
   empty: 'Start by searching an area.',
   cities: 'Major cities',
   browseMap: 'UK map',

@@ -27,7 +27,7 @@ export function formatLimit(limit: Limit): string {
 }
 
 /** To the pound: converting between weeks and months leaves pence that nobody chose. */
-export function formatRoughLimit(limit: Limit): string {
+function formatRoughLimit(limit: Limit): string {
   return formatPounds(roundToPounds(toPeriodPence(limit)));
 }
 
