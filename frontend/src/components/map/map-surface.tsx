@@ -87,6 +87,7 @@ export function MapSurface({
     },
   }));
 
+  // Android is ready again each time that its screen is uncovered.
   function handleReady(): void {
     isReady.current = true;
     if (wantedRegion.current === initialRegion) return;
@@ -99,17 +100,17 @@ export function MapSurface({
     const bounds = await mapRef.current?.getMapBoundaries().catch(() => null);
     if (!bounds) return;
     const { southWest, northEast } = bounds;
-    onSettle(
-      fitCamera({
-        bbox: [
-          southWest.longitude,
-          southWest.latitude,
-          northEast.longitude,
-          northEast.latitude,
-        ],
-        size,
-      }),
-    );
+    const camera = fitCamera({
+      bbox: [
+        southWest.longitude,
+        southWest.latitude,
+        northEast.longitude,
+        northEast.latitude,
+      ],
+      size,
+    });
+    wantedRegion.current = toRegion({ camera, size });
+    onSettle(camera);
   }
 
   return (
