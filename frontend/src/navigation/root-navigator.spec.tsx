@@ -2,6 +2,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import { AppFrame } from '../components/app-frame';
+import { watchLinks } from '../device/opening-link';
 import { beginSession, endSession } from '../stores/session';
 import { buildId, buildProfile } from '../testing/account-builders';
 import { http } from '../testing/http';
@@ -12,6 +13,7 @@ jest.mock('react-native-maps', () => ({}));
 // Its gestures need a UI thread, which Jest does not have.
 jest.mock('../screens/gallery', () => ({ GalleryScreen: () => null }));
 
+watchLinks();
 const openLink = jest.mocked(Linking.addEventListener).mock.calls[0]?.[1];
 
 async function launchSignedOut(): Promise<void> {
