@@ -1,4 +1,4 @@
-import type { Conversation } from '@flatshare/contract';
+import type { Conversation, ResultsPage } from '@flatshare/contract';
 import type { Page } from '@playwright/test';
 import type { Api, User } from './harness/api.ts';
 import { answerDialog, button, visibleText } from './harness/controls.ts';
@@ -51,6 +51,30 @@ test('check 7: a new ad sends a free user to Upgrade, and a premium user can wri
   expect(await server.sql('SELECT body FROM message')).toEqual([
     { body: QUESTION },
   ]);
+});
+
+test.describe('with sample ads', () => {
+  test.use({ sampleAds: 20 });
+
+  test('writing to one says that nobody will reply, after a reload too', async ({
+    api,
+    openApp,
+  }) => {
+    const user = await api.signUp();
+    const { ads } = await user.call<ResultsPage>(
+      'GET',
+      'ads?canContactNow=true',
+    );
+    const page = await openApp({ user, path: `/ads/${ads[0]?.id}` });
+    await button(page, 'Message').click();
+    await expect(page).toHaveURL(/thread/);
+    await page.reload();
+    await expect(page.getByText('Nobody will reply')).toBeVisible();
+    await send(page, QUESTION);
+    await expect(
+      page.getByText('Nobody reads its messages').last(),
+    ).toBeVisible();
+  });
 });
 
 test('check 8: a message reaches the other browser within 3 seconds', async ({

@@ -59,7 +59,7 @@ function LeavingRows({
   }
 
   return (
-    <>
+    <SectionPanel style={styles.rows}>
       <ListRow
         icon="logout"
         title={t('account.signOut')}
@@ -73,7 +73,7 @@ function LeavingRows({
         isDisabled={isOffline || deletion.isPending}
         onPress={askToDelete}
       />
-    </>
+    </SectionPanel>
   );
 }
 
@@ -121,8 +121,14 @@ export function AccountScreen({ navigation }: TabProps<'Account'>): ReactNode {
           trailing={chevron}
           onPress={() => navigation.navigate('DataSources')}
         />
-        <LeavingRows profileId={profile.id} email={profile.email} />
+        <ListRow
+          icon="lifebuoy"
+          title={t('account.support')}
+          trailing={chevron}
+          onPress={() => navigation.navigate('Feedback')}
+        />
       </SectionPanel>
+      <LeavingRows profileId={profile.id} email={profile.email} />
       <Text
         variant="bodySmall"
         style={[styles.version, { color: colors.onSurfaceVariant }]}

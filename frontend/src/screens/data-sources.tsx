@@ -9,6 +9,7 @@ const CREDITS = [
   { name: 'places', icon: 'city-variant-outline' },
   { name: 'stations', icon: 'train' },
   { name: 'maps', icon: 'map-outline' },
+  { name: 'own', icon: 'playlist-edit' },
   { name: 'type', icon: 'format-font' },
 ] as const satisfies { name: string; icon: IconName }[];
 

@@ -2,10 +2,11 @@ import { newReportSchema, reportReasonSchema } from '@flatshare/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import {
-  ControlledChoiceChips,
   ControlledTextField,
+  FieldMessage,
+  OptionCards,
   PageIntro,
   PrimaryButton,
   Screen,
@@ -23,6 +24,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
     resolver: zodResolver(newReportSchema),
     defaultValues: { note: '' },
   });
+  const reason = useController({ control, name: 'reason' });
   const sending = useMutation({ mutationFn: reportAd, onError: showProblem });
   useFormExit({
     hasChanges: Boolean(formState.dirtyFields.note),
@@ -34,28 +36,32 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
       isScrolling
       title={t('support.report.title')}
       footer={
-        <PrimaryButton
-          label={t('support.report.send')}
-          isBusy={sending.isPending}
-          isDisabled={isOffline}
-          onPress={handleSubmit((report) =>
-            sending.mutate({ adId: route.params.adId, report }),
-          )}
-        />
+        <>
+          <FieldMessage error={reason.fieldState.error?.message} />
+          <PrimaryButton
+            label={t('support.report.send')}
+            isBusy={sending.isPending}
+            isDisabled={isOffline}
+            onPress={handleSubmit((report) =>
+              sending.mutate({ adId: route.params.adId, report }),
+            )}
+          />
+        </>
       }
     >
       <PageIntro
         title={t('support.report.headline')}
         message={t('support.report.intro')}
       />
-      <ControlledChoiceChips
-        control={control}
-        name="reason"
+      <OptionCards
         label={t('support.report.reason')}
         options={reportReasonSchema.options.map((value) => ({
           value,
           label: t(`support.report.reasons.${value}`),
+          detail: t(`support.report.reasonDetails.${value}`),
         }))}
+        value={reason.field.value}
+        onChange={reason.field.onChange}
       />
       <ControlledTextField
         control={control}

@@ -126,7 +126,11 @@ export function RoomsWantedScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  area: { flexDirection: 'row', paddingHorizontal: space.lg },
+  area: {
+    flexDirection: 'row',
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
   list: {
     gap: space.lg,
     padding: space.lg,

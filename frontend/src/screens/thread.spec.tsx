@@ -77,6 +77,18 @@ it('takes the composer away from a blocked person', async () => {
   await openConversation({ blockedBy: buildId(9002) });
   expect(await screen.findByText(BLOCKED_MESSAGE)).toBeVisible();
   expect(screen.queryByLabelText('Write a message')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Block' })).toBeEnabled();
+});
+
+it('offers Unblock, and not Block, to the person who blocked', async () => {
+  await openConversation({ blockedBy: buildProfile().id });
+  expect(await screen.findByRole('button', { name: 'Unblock' })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Block' })).toBeNull();
+});
+
+it('explains a link that names no conversation', async () => {
+  await renderWithApp(ThreadScreen);
+  expect(screen.getByText('We couldn’t find that conversation')).toBeVisible();
 });
 
 it('opens Upgrade on a 402, and keeps the text for afterwards', async () => {

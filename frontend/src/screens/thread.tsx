@@ -1,22 +1,47 @@
 import { type ReactNode, useCallback } from 'react';
 import { ConversationThread } from '../components/messages/conversation-thread';
 import { FirstMessage } from '../components/messages/first-message';
+import { EmptyState, Screen } from '../components/ui';
+import { t } from '../locales';
 import type { ScreenProps } from '../route-params';
 
 export function ThreadScreen({
   navigation,
-  route: { params },
+  route,
 }: ScreenProps<'Thread'>): ReactNode {
+  const { conversationId, adId, roomWantedId } = route.params ?? {};
   const showConversation = useCallback(
-    (conversationId: string) => navigation.replaceParams({ conversationId }),
+    (startedId: string) =>
+      navigation.replaceParams({ conversationId: startedId }),
     [navigation],
   );
-  return 'conversationId' in params ? (
-    <ConversationThread
-      key={params.conversationId}
-      conversationId={params.conversationId}
-    />
-  ) : (
-    <FirstMessage key={params.adId} {...params} onStarted={showConversation} />
+
+  if (conversationId)
+    return (
+      <ConversationThread
+        key={conversationId}
+        conversationId={conversationId}
+      />
+    );
+  if (adId)
+    return (
+      <FirstMessage
+        key={adId}
+        adId={adId}
+        roomWantedId={roomWantedId}
+        onStarted={showConversation}
+      />
+    );
+  return (
+    <Screen title={t('messages.title')}>
+      <EmptyState
+        icon="message-off-outline"
+        title={t('messages.notFound.title')}
+        action={{
+          label: t('messages.notFound.action'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Inbox' }),
+        }}
+      />
+    </Screen>
   );
 }

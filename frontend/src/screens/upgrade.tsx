@@ -1,4 +1,4 @@
-import type { ProductId } from '@flatshare/contract';
+import { isRunning, type ProductId } from '@flatshare/contract';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import {
@@ -15,14 +15,36 @@ import {
 } from '../components/ui';
 import { useFormExit } from '../components/use-form-exit';
 import { billing } from '../device/billing';
+import { useAdDetail } from '../fetch/ads';
 import { useProfile } from '../fetch/profile';
 import { buyProduct, restorePurchases, useProducts } from '../fetch/purchases';
 import { t } from '../locales';
+import type { ScreenProps } from '../route-params';
 import { useIsOffline } from '../stores/connection';
-import { formatCalendarDate, toCalendarDate } from '../utils/dates';
+import {
+  formatCalendarDate,
+  formatDeadline,
+  toCalendarDate,
+} from '../utils/dates';
 import { showToast } from '../utils/toast';
 
-export function UpgradeScreen(): ReactNode {
+/** Says why Message led here, and that waiting is a choice too. */
+function EarlyContactNotice({ adId }: { adId: string }): ReactNode {
+  const ad = useAdDetail(adId).data;
+  const until = ad?.earlyAccessUntil;
+  if (!until || !isRunning({ until, now: new Date() })) return null;
+  return (
+    <Callout
+      icon="clock-outline"
+      message={t(ad.isSample ? 'upgrade.sampleIsNew' : 'upgrade.adIsNew', {
+        when: formatDeadline(until),
+      })}
+    />
+  );
+}
+
+export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactNode {
+  const adId = route.params?.adId;
   const profile = useProfile().data;
   const products = useProducts();
   const isOffline = useIsOffline();
@@ -73,6 +95,7 @@ export function UpgradeScreen(): ReactNode {
       }
     >
       <PageIntro title={t('upgrade.headline')} message={t('upgrade.pitch')} />
+      {adId && !premiumUntil && <EarlyContactNotice adId={adId} />}
       <SectionPanel>
         <ListRow
           icon="lightning-bolt-outline"

@@ -21,10 +21,12 @@ import { t } from '../locales';
 import { space, useAppTheme, useColumnWidth } from '../styles';
 import { showToast } from '../utils/toast';
 
+const LARGE_FONT_SCALE = 1.3;
+
 function Hero(): ReactNode {
   const { colors } = useAppTheme();
   const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const sceneHeight = Math.min(useColumnWidth() * 0.615, height * 0.3);
   return (
     <View
@@ -49,7 +51,12 @@ function Hero(): ReactNode {
           message={t('welcome.pitch')}
         />
       </View>
-      <StreetScene height={sceneHeight} />
+      {/* With large text, the picture would push the field off the screen. */}
+      {fontScale < LARGE_FONT_SCALE ? (
+        <StreetScene height={sceneHeight} />
+      ) : (
+        <View />
+      )}
     </View>
   );
 }

@@ -18,9 +18,7 @@ export function PersonSummary({
     <View style={styles.row}>
       <Avatar name={person.displayName} photoUrl={person.photoUrl} size={56} />
       <View style={styles.text}>
-        <Text variant="titleLarge" numberOfLines={2}>
-          {person.displayName}
-        </Text>
+        <Text variant="titleLarge">{person.displayName}</Text>
         <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
           {describePerson(person)}
         </Text>

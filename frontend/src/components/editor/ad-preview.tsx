@@ -1,7 +1,6 @@
 import { type AdDetail, toMonthlyPence } from '@flatshare/contract';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { useAdDetail } from '../../fetch/ads';
 import { useDraftPictures } from '../../fetch/photos';
 import { useProfile } from '../../fetch/profile';
 import { t } from '../../locales';
@@ -10,6 +9,7 @@ import type { Draft } from '../../utils/draft';
 import { AdBody } from '../ad/ad-body';
 import { PhotoCarousel } from '../ad/photo-carousel';
 import { Callout } from '../ui';
+import { useLocatedAd } from './use-located-ad';
 
 export function AdPreview({
   draft,
@@ -19,14 +19,12 @@ export function AdPreview({
   reading: FormReading;
 }): ReactNode {
   const profile = useProfile().data;
-  const stored = useAdDetail(draft.server ? draft.id : undefined).data;
+  const located = useLocatedAd({ draft, reading });
   const pictures = useDraftPictures(draft.photos);
   if (!profile) return null;
 
   const { fields, location } = reading;
   const { rent } = fields;
-  // Only the server knows the public point, so there is no map until it has this postcode.
-  const located = stored?.postcode === fields.postcode ? stored : undefined;
   const ad: AdDetail = {
     ...fields,
     id: draft.id,

@@ -82,6 +82,6 @@ export function CommitFooter({
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   previous: { paddingHorizontal: space.sm },
-  secondary: { paddingHorizontal: space.md },
-  main: { flexGrow: 1, paddingHorizontal: space.sm },
+  secondary: { flexGrow: 1, paddingHorizontal: space.md },
+  main: { flexGrow: 3, paddingHorizontal: space.sm },
 });

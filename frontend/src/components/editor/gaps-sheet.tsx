@@ -26,9 +26,9 @@ export function GapsSheet({
           <ListRow
             key={gap.name}
             title={gap.message}
-            subtitle={t('editor.progress', {
+            subtitle={t('editor.stepTab', {
               step: AD_STEPS.indexOf(gap.step) + 1,
-              total: AD_STEPS.length,
+              name: t(`editor.steps.${gap.step}`),
             })}
             trailing={<Icon name="chevron-right" />}
             onPress={() => onPick(gap)}

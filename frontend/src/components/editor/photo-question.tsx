@@ -141,8 +141,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   centred: { textAlign: 'center' },
-  buttons: { alignSelf: 'stretch', flexDirection: 'row', gap: space.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  buttons: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+  },
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', padding: space.xs },
 });

@@ -1,6 +1,7 @@
 import { findWordingWarnings } from '@flatshare/contract';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { pushService } from '../../device/push';
 import { commitDraft } from '../../fetch/draft-sync';
 import { t } from '../../locales';
 import { type Draft, isEditOfPublishedAd } from '../../utils/draft';
@@ -49,6 +50,8 @@ export function useCommit({
     setIsRunning(true);
     const outcome = await commitDraft(draft.id);
     if (outcome === 'done') {
+      // Enquiries come next, so this is when notifications make sense.
+      void pushService.register();
       showToast({
         message: t(
           isEditOfPublishedAd(draft)

@@ -8,9 +8,11 @@ import { useIsOffline } from '../../stores/connection';
 import { updateDraft } from '../../stores/drafts';
 import { space, useAppTheme } from '../../styles';
 import type { AdLocation } from '../../utils/ad-form';
+import { AreaMap } from '../map/area-map';
 import { Callout, Chip, Icon, SectionPanel } from '../ui';
 import { type Editor, useEditor } from './editor-context';
 import { Suggestions, TypedQuestion } from './questions';
+import { useLocatedAd } from './use-located-ad';
 
 const LOOKUP_DELAY_MS = 250;
 const PENDING = 'pending';
@@ -86,6 +88,13 @@ function FoundArea({
   );
 }
 
+function PublicCircle(): ReactNode {
+  const { lat, lng, circleRadiusMetres } = useLocatedAd(useEditor()) ?? {};
+  if (typeof lat !== 'number' || typeof lng !== 'number' || !circleRadiusMetres)
+    return null;
+  return <AreaMap center={{ lat, lng }} radiusMetres={circleRadiusMetres} />;
+}
+
 export function WhereStep({ check }: { check: PostcodeCheck }): ReactNode {
   const { draft, reading, answer } = useEditor();
   const { postcode, landlordRegistration } = draft.form;
@@ -140,6 +149,7 @@ export function WhereStep({ check }: { check: PostcodeCheck }): ReactNode {
         </Suggestions>
       </TypedQuestion>
       <Callout icon="shield-lock-outline" message={t('editor.where.privacy')} />
+      <PublicCircle />
     </>
   );
 }

@@ -109,6 +109,7 @@ export function ConversationThread({
 }): ReactNode {
   const conversation = useConversation(conversationId).data;
   const transcript = useTranscript(conversationId);
+  const viewerId = useProfile().data?.id;
   const isOffline = useIsOffline();
   const blocking = useMutation({
     mutationFn: setBlocked,
@@ -142,8 +143,8 @@ export function ConversationThread({
     <Screen
       title={name ?? t('messages.title')}
       actions={
-        conversation &&
-        !isClosed && (
+        conversation?.otherPerson &&
+        conversation.blockedBy !== viewerId && (
           <IconAction
             icon="account-cancel-outline"
             label={t('messages.thread.block')}
@@ -161,12 +162,14 @@ export function ConversationThread({
             }
           />
         ) : (
-          <Composer
-            text={text}
-            onChangeText={setText}
-            onSend={send}
-            isBusy={!transcript.data}
-          />
+          conversation && (
+            <Composer
+              text={text}
+              onChangeText={setText}
+              onSend={send}
+              isBusy={!transcript.data}
+            />
+          )
         )
       }
     >

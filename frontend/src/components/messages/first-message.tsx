@@ -41,7 +41,7 @@ export function FirstMessage({
     onSuccess: () => void pushService.register(),
     onError: (error) => {
       if (toApiProblem(error).status === PAYMENT_REQUIRED)
-        navigation.navigate('Upgrade');
+        navigation.navigate('Upgrade', { adId });
     },
   });
   const problem = opening.error ? toApiProblem(opening.error) : undefined;
@@ -88,15 +88,23 @@ export function FirstMessage({
         />
       )}
       <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-        <EmptyState
-          icon="hand-wave-outline"
-          title={t('messages.thread.openerTitle')}
-          message={t(
-            roomWantedId
-              ? 'messages.thread.advertiserOpener'
-              : 'messages.thread.seekerOpener',
-          )}
-        />
+        {ad?.isSample ? (
+          <EmptyState
+            icon="flask-outline"
+            title={t('messages.thread.sampleTitle')}
+            message={t('messages.thread.sampleMessage')}
+          />
+        ) : (
+          <EmptyState
+            icon="hand-wave-outline"
+            title={t('messages.thread.openerTitle')}
+            message={t(
+              roomWantedId
+                ? 'messages.thread.advertiserOpener'
+                : 'messages.thread.seekerOpener',
+            )}
+          />
+        )}
       </ScrollView>
     </Screen>
   );

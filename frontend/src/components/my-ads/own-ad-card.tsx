@@ -1,15 +1,10 @@
-import { type MyAd } from '@flatshare/contract';
+import { BOOST_DAYS } from '@flatshare/contract';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider, Text } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 import { t } from '../../locales';
 import { space } from '../../styles';
-import { readAdForm } from '../../utils/ad-form';
-import { listGaps } from '../../utils/ad-steps';
-import { toAnswers } from '../../utils/draft';
-import { MutedText } from '../ad/ad-parts';
-import { SyncStatus } from '../editor/sync-status';
 import {
   BottomSheet,
   Callout,
@@ -18,52 +13,12 @@ import {
   PressableCard,
   TextButton,
 } from '../ui';
+import { OwnAdProgress } from './own-ad-progress';
 import { getOwnAdTitle, OwnAdSummary } from './own-ad-summary';
 import { getDaysUntilPause, listActions, type OwnAd } from './own-ads';
 import { ACTION_ICONS, useAdActions } from './use-ad-actions';
 
 const QUICK_ACTION_COUNT = 2;
-
-function countGaps({ ad, draft }: OwnAd): number {
-  const answers = draft ?? (ad && { ...toAnswers(ad), photos: ad.photos });
-  if (!answers) return 0;
-  return listGaps({
-    reading: readAdForm(answers),
-    photoCount: answers.photos.length,
-  }).length;
-}
-
-function Figures({ ad }: { ad: MyAd }): ReactNode {
-  return (
-    <View style={styles.figures}>
-      {(['views', 'saves', 'enquiries'] as const).map((figure) => (
-        <Text key={figure} variant="titleSmall">
-          {`${ad[figure].toLocaleString('en-GB')} `}
-          <MutedText>{t(`myAds.${figure}`, { count: ad[figure] })}</MutedText>
-        </Text>
-      ))}
-    </View>
-  );
-}
-
-function Progress({ own }: { own: OwnAd }): ReactNode {
-  const { status, ad, draft } = own;
-  const gapCount = status === 'draft' ? countGaps(own) : 0;
-  return (
-    <View style={styles.progress}>
-      {status !== 'draft' && ad ? (
-        <Figures ad={ad} />
-      ) : (
-        <MutedText>
-          {gapCount > 0
-            ? t('editor.gapsLeft', { count: gapCount })
-            : t('myAds.readyToPublish')}
-        </MutedText>
-      )}
-      {draft && <SyncStatus draft={draft} />}
-    </View>
-  );
-}
 
 export function OwnAdCard({ own, now }: { own: OwnAd; now: Date }): ReactNode {
   const navigation = useNavigation();
@@ -76,7 +31,7 @@ export function OwnAdCard({ own, now }: { own: OwnAd; now: Date }): ReactNode {
   const controls = (
     <View>
       <View style={styles.notes}>
-        <Progress own={own} />
+        <OwnAdProgress own={own} now={now} />
         {own.status === 'removed' && (
           <Callout tone="error" message={t('myAds.removedNote')} />
         )}
@@ -102,7 +57,6 @@ export function OwnAdCard({ own, now }: { own: OwnAd; now: Date }): ReactNode {
             isBusy={running === action}
             isDisabled={!isAvailable(action)}
             onPress={() => run(action)}
-            style={styles.action}
           />
         ))}
         {actions.length > QUICK_ACTION_COUNT && (
@@ -130,7 +84,7 @@ export function OwnAdCard({ own, now }: { own: OwnAd; now: Date }): ReactNode {
         overlay={controls}
       >
         <View style={styles.summary}>
-          <OwnAdSummary own={own} now={now} />
+          <OwnAdSummary own={own} />
         </View>
       </PressableCard>
       <BottomSheet
@@ -144,6 +98,7 @@ export function OwnAdCard({ own, now }: { own: OwnAd; now: Date }): ReactNode {
               key={action}
               icon={ACTION_ICONS[action]}
               title={t(`myAds.actions.${action}`)}
+              subtitle={t(`myAds.hints.${action}`, { days: BOOST_DAYS })}
               isDestructive={action === 'delete'}
               isDisabled={!isAvailable(action)}
               onPress={() => {
@@ -165,21 +120,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingBottom: space.md,
   },
-  progress: {
+  actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.lg,
-    rowGap: space.sm,
+    padding: space.xs,
   },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    columnGap: space.lg,
-  },
-  actions: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
-  action: { flexShrink: 1 },
   more: { marginLeft: 'auto' },
 });

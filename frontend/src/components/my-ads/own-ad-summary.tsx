@@ -1,4 +1,4 @@
-import { type AdStatus, isRunning, toMonthlyPence } from '@flatshare/contract';
+import { type AdStatus, toMonthlyPence } from '@flatshare/contract';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -46,21 +46,13 @@ export function getOwnAdTitle(own: OwnAd): string {
   return describeOwnAd(own).title;
 }
 
-export function OwnAdSummary({
-  own,
-  now,
-}: {
-  own: OwnAd;
-  now: Date;
-}): ReactNode {
+export function OwnAdSummary({ own }: { own: OwnAd }): ReactNode {
   const { colors } = useAppTheme();
   const { status, ad, draft } = own;
   const { title, rent, place } = describeOwnAd(own);
   const draftPhotos = status === 'draft' ? draft?.photos : undefined;
   const [draftCover] = useDraftPictures(draftPhotos?.slice(0, 1) ?? []);
   const cover = draftPhotos ? draftCover : ad?.photos.map(toPicture)[0];
-  const isBoosted =
-    status === 'live' && isRunning({ until: ad?.boostedUntil ?? null, now });
 
   return (
     <View style={styles.summary}>
@@ -79,16 +71,17 @@ export function OwnAdSummary({
       </View>
       <View style={styles.words}>
         <View style={styles.top}>
+          {rent ? (
+            <Text variant="titleMedium" style={styles.rent}>
+              {rent}
+            </Text>
+          ) : null}
           <Tag
             label={t(`labels.status.${status}`)}
             tone={STATUS_TONES[status]}
           />
-          {isBoosted && <Tag label={t('card.boosted')} tone="accent" />}
-          <Text variant="titleMedium" style={styles.rent}>
-            {rent}
-          </Text>
         </View>
-        <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
+        <Text variant="titleSmall" numberOfLines={2}>
           {title}
         </Text>
         <MutedText>{place}</MutedText>
@@ -98,10 +91,11 @@ export function OwnAdSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: space.md },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   cover: {
-    width: 92,
-    height: 92,
+    width: '30%',
+    maxWidth: 120,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -112,8 +106,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: space.xs,
   },
-  rent: { marginLeft: 'auto', fontWeight: '700' },
-  title: { lineHeight: 20 },
+  rent: { fontWeight: '700' },
 });

@@ -33,7 +33,16 @@ describe('My ads', () => {
     ['draft', ['continue', 'delete']],
     [
       'live',
-      ['edit', 'pause', 'markLet', 'confirm', 'boost', 'addRoom', 'delete'],
+      [
+        'edit',
+        'pause',
+        'share',
+        'markLet',
+        'confirm',
+        'boost',
+        'addRoom',
+        'delete',
+      ],
     ],
     ['paused', ['edit', 'resume', 'markLet', 'addRoom', 'delete']],
     ['let', ['relist', 'addRoom', 'delete']],

@@ -80,6 +80,7 @@ export type AdAction =
   | 'edit'
   | 'pause'
   | 'resume'
+  | 'share'
   | 'markLet'
   | 'confirm'
   | 'boost'
@@ -102,6 +103,7 @@ export function listActions({
     edit: draft === undefined && isOpenToChanges(status),
     pause: canOwnerMove({ from: status, to: 'paused' }),
     resume: canOwnerMove({ from: status, to: 'live' }),
+    share: status === 'live',
     markLet: canOwnerMove({ from: status, to: 'let' }),
     confirm: status === 'live',
     boost: status === 'live' && !isRunning({ until: ad.boostedUntil, now }),

@@ -12,6 +12,7 @@ import { useIsOffline } from '../../stores/connection';
 import { removeDraft, startDraftFromAd } from '../../stores/drafts';
 import { mayExistOnServer } from '../../utils/draft';
 import { showToast } from '../../utils/toast';
+import { offerLink } from '../offer-link';
 import { askToConfirm, type IconName, showProblem } from '../ui';
 import type { AdAction, OwnAd } from './own-ads';
 
@@ -20,6 +21,7 @@ export const ACTION_ICONS: Record<AdAction, IconName> = {
   edit: 'pencil-outline',
   pause: 'pause-circle-outline',
   resume: 'play-circle-outline',
+  share: 'share-variant-outline',
   markLet: 'key-outline',
   confirm: 'calendar-check-outline',
   boost: 'rocket-launch-outline',
@@ -29,7 +31,7 @@ export const ACTION_ICONS: Record<AdAction, IconName> = {
   delete: 'trash-can-outline',
 };
 
-type Change = Exclude<AdAction, 'continue' | 'edit'>;
+type Change = Exclude<AdAction, 'continue' | 'edit' | 'share'>;
 
 function confirmChange(action: Change): Promise<boolean> | true {
   const isDestructive = action === 'delete' || action === 'discardChanges';
@@ -89,6 +91,8 @@ export function useAdActions({ id: adId, ad, draft }: OwnAd): AdActions {
   async function run(action: AdAction): Promise<void> {
     if (action === 'continue' || action === 'edit')
       return navigation.navigate('AdEditor', { adId });
+    if (action === 'share')
+      return offerLink({ title: ad?.title ?? '', path: `/ads/${adId}` });
     if (action === 'boost' && profile?.plan !== 'premium')
       return navigation.navigate('Upgrade');
     if (await confirmChange(action)) change.mutate(action);
@@ -98,7 +102,7 @@ export function useAdActions({ id: adId, ad, draft }: OwnAd): AdActions {
     if (change.isPending) return false;
     if (!isOffline) return true;
     if (action === 'delete') return !ad && !mayExistOnServer(draft);
-    return ['continue', 'edit', 'discardChanges'].includes(action);
+    return ['continue', 'edit', 'share', 'discardChanges'].includes(action);
   }
 
   return {

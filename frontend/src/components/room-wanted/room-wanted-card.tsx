@@ -19,6 +19,7 @@ export function RoomWantedCard({
   const { colors, shadows } = useAppTheme();
   const isOffline = useIsOffline();
   const now = new Date();
+  const [firstName = ''] = seeker.displayName.split(' ');
   return (
     <View
       style={[
@@ -62,7 +63,7 @@ export function RoomWantedCard({
       ) : null}
       <SecondaryButton
         icon="message-text-outline"
-        label={t('roomWanted.browse.contact', { name: seeker.displayName })}
+        label={t('roomWanted.browse.contact', { name: firstName })}
         isDisabled={isOffline}
         onPress={onContact}
       />

@@ -5,7 +5,7 @@ export const editor = {
   stepTab: 'Step %{step}: %{name}',
   steps: {
     type: 'Type',
-    where: 'Postcode',
+    where: 'Where',
     rent: 'Rent',
     details: 'Details',
     photos: 'Photos',
@@ -54,7 +54,7 @@ export const editor = {
     roomHint: 'In a home that is shared with others',
     whole: 'A whole property',
     wholeHint: 'A flat, house or studio, let as one',
-    advertiser: 'You are the',
+    advertiser: 'Who is advertising?',
     reassurance: 'It takes about three minutes, and saves as you go.',
   },
   where: {

@@ -6,6 +6,10 @@ export const messages = {
       'Write to an advertiser from their ad, and the conversation appears here.',
     action: 'Find a place',
   },
+  notFound: {
+    title: 'We couldn’t find that conversation',
+    action: 'Open Messages',
+  },
   formerUser: 'Former user',
   adGone: 'This ad is no longer available',
   ownPreview: 'You: %{body}',
@@ -27,6 +31,9 @@ export const messages = {
       'Say who you are, when you would move and when you could view. Never pay before you have seen the place.',
     advertiserOpener:
       'Say why your place might suit them. Your ad goes with the message.',
+    sampleTitle: 'Nobody will reply',
+    sampleMessage:
+      'This is a sample ad, so no one is behind it. You can still send a message to see how it works.',
     block: 'Block',
     blockTitle: 'Block %{name}?',
     blockMessage:

@@ -27,6 +27,12 @@ export const support = {
       offensive: 'Offensive',
       other: 'Other',
     },
+    reasonDetails: {
+      scam: 'Fake, or wants money before a viewing',
+      inaccurate: 'Wrong details, or already let',
+      offensive: 'Abusive or discriminatory',
+      other: 'Tell us below',
+    },
     note: 'Anything we should know',
     send: 'Send report',
     sent: 'Thank you. Your report has been sent.',

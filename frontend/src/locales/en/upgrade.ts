@@ -2,6 +2,10 @@ export const upgrade = {
   title: 'Upgrade',
   headline: 'Be first in line',
   pitch: 'Searching, saving and posting stay free. Premium adds a head start.',
+  adIsNew:
+    'That ad is new, so only Premium members can write to it yet. It is free to message from %{when}.',
+  sampleIsNew:
+    'That ad is new, so only Premium members can write to it until %{when}. It is also a sample, so nobody will reply.',
   earlyContact: 'Early contact',
   earlyContactDetail:
     'Message a new ad in its first 72 hours, before free members can.',

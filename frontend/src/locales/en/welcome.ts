@@ -4,7 +4,7 @@ export const welcome = {
   email: 'E-mail address',
   emailHint: 'We send you a code, so there is no password to remember.',
   sendCode: 'Send me a code',
-  codeTitle: 'Check your e-mail',
+  codeTitle: 'Check your inbox',
   codeSent: 'We sent a six-digit code to %{email}. It works for ten minutes.',
   code: 'Six-digit code',
   signIn: 'Sign in',
