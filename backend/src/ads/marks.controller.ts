@@ -1,6 +1,5 @@
 import {
   idParamsSchema,
-  idSchema,
   type KeptMark,
   type MarkChange,
   markChangeSchema,
@@ -15,11 +14,9 @@ import {
   noteChangeSchema,
 } from '@flatshare/contract';
 import { Body, Controller, Get, Param, Put, Query } from '@nestjs/common';
-import { z } from 'zod';
 import { notFound } from '../api-error.ts';
 import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
 import { Clock } from '../clock.ts';
-import { readCursor, writeCursor } from '../cursor.ts';
 import { dbGetAdCardRows } from '../db/functions/ad-cards.ts';
 import {
   dbClearMark,
@@ -28,20 +25,13 @@ import {
   dbListMarks,
   dbSetMark,
   dbSetSavedAdNote,
-  type MarkPosition,
 } from '../db/functions/marks.ts';
 import { Replies } from '../http/replies.ts';
+import { loadNewestFirstPage } from '../newest-first-page.ts';
 import { toAdCard } from './ad-card.ts';
 import { conflict } from './own-ad.ts';
 
 const PAGE_SIZE = 50;
-
-const positionSchema = z
-  .tuple([z.int().min(0).max(Date.UTC(9999, 0)), idSchema])
-  .transform(([time, adId]): MarkPosition => ({
-    createdAt: new Date(time),
-    adId,
-  }));
 
 @Controller()
 export class MarksController {
@@ -97,27 +87,21 @@ export class MarksController {
     @CurrentViewer() viewer: Viewer,
     @Query({ schema: markedAdsQuerySchema }) { mark, cursor }: MarkedAdsQuery,
   ): Promise<MarkedAdsPage> {
-    const rows = await dbListMarks({
-      userId: viewer.id,
-      mark,
-      after: cursor
-        ? readCursor({ cursor, schema: positionSchema })
-        : undefined,
-      limit: PAGE_SIZE + 1,
+    const { rows: marks, nextCursor } = await loadNewestFirstPage({
+      cursor,
+      size: PAGE_SIZE,
+      load: (range) => dbListMarks({ userId: viewer.id, mark, ...range }),
+      positionOf: ({ createdAt, adId }) => ({ time: createdAt, id: adId }),
     });
-    const marks = rows.slice(0, PAGE_SIZE);
     const cards = await dbGetAdCardRows({ ids: marks.map(({ adId }) => adId) });
     const cardById = new Map(cards.map((row) => [row.id, toAdCard(row)]));
-    const last = rows.length > PAGE_SIZE ? marks.at(-1) : undefined;
     return {
       items: marks.map(({ adId, note }) => ({
         adId,
         note,
         ad: cardById.get(adId) ?? null,
       })),
-      nextCursor: last
-        ? writeCursor([last.createdAt.getTime(), last.adId])
-        : null,
+      nextCursor,
     };
   }
 }

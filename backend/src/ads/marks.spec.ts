@@ -80,7 +80,7 @@ it('keeps a let ad in Saved with its label, and a deleted one without content', 
   expect((await readSaved()).items).toEqual([]);
 });
 
-it('keeps a private note on a saved ad, also through an undone hide', async () => {
+it('keeps a private note on a saved ad, also through an undone hide or unsave', async () => {
   const url = `/api/ads/${adId}`;
   const note = 'Viewing on Tuesday 🏡';
   expect((await seeker.put(`${url}/note`, { note })).status).toBe(409);
@@ -92,6 +92,12 @@ it('keeps a private note on a saved ad, also through an undone hide', async () =
   await setMark('hidden');
   await setMark('saved');
 
+  await seeker.put(`${url}/mark`, { mark: 'none' });
+  expect((await seeker.get('/api/marks')).body).toEqual({
+    saved: [],
+    hidden: [],
+  });
+  await seeker.put(`${url}/mark`, { mark: 'saved' });
   expect((await seeker.get<AdDetail>(url)).body.note).toBe(note);
   expect((await readSaved()).items).toMatchObject([{ note }]);
   expect((await owner.get<AdDetail>(url)).body.note).toBe('');

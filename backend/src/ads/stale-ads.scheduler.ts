@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import {
   type NoticeKind,
   STALE_AFTER_DAYS,
@@ -14,12 +13,13 @@ import {
   dbWithdrawStaleNotices,
 } from '../db/functions/stale-ads.ts';
 import { inTransaction, withJobLock } from '../db/index.ts';
-import { NoticesService } from '../notices/notices.service.ts';
+import {
+  NoticesService,
+  restAfterNotices,
+} from '../notices/notices.service.ts';
 
 /** Small enough that the commit does not hold up other writes to ads. */
 export const STALE_BATCH_SIZE = 500;
-/** Notices reach other servers by the same relay as chat, which a backlog at full speed would swamp. */
-const REST_BETWEEN_BATCHES_MS = 1000;
 const START_DELAY_MS = 5000;
 
 @Injectable()
@@ -86,7 +86,7 @@ export class StaleAdsScheduler {
         return ads.length;
       });
       if (updatedCount < STALE_BATCH_SIZE) return;
-      await setTimeout(REST_BETWEEN_BATCHES_MS);
+      await restAfterNotices(updatedCount);
     }
   }
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type pg from 'pg';
 import { createPool } from './postgres.ts';
 
@@ -7,6 +8,8 @@ const POOL_SIZE = 4;
 function isListener(client: pg.PoolClient): boolean {
   return client.listenerCount('notification') > 0;
 }
+
+export type SocketPool = { pool: pg.Pool; close: () => Promise<void> };
 
 /**
  * The pool of socket.io's PostgreSQL adapter. When its listening connection dies, the adapter
@@ -18,9 +21,9 @@ export function createSocketPool({
 }: {
   url: string;
   onListeningAgain: () => void;
-}): pg.Pool {
+}): SocketPool {
   const pool = createPool({ url, size: POOL_SIZE });
-  const borrowed = new WeakSet<pg.PoolClient>();
+  const borrowed = new Set<pg.PoolClient>();
   let hasLostListener = false;
 
   pool.on('release', (_error, client) => borrowed.delete(client));
@@ -39,5 +42,19 @@ export function createSocketPool({
       if (isListener(client)) client.once('drain', onListeningAgain);
     });
   });
-  return pool;
+
+  /** An adapter that was closed while it was still connecting keeps its listener, and the pool would wait for ever. */
+  async function takeBackListener(client: pg.PoolClient): Promise<void> {
+    await nextTurn();
+    if (!borrowed.has(client) || !isListener(client)) return;
+    // Queued behind its LISTEN, which it would otherwise retry.
+    await client.query('select').catch(() => undefined);
+    if (borrowed.has(client)) client.removeAllListeners('end').release();
+  }
+
+  async function close(): Promise<void> {
+    pool.on('acquire', takeBackListener);
+    await Promise.all([pool.end(), ...[...borrowed].map(takeBackListener)]);
+  }
+  return { pool, close };
 }

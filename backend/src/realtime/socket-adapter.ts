@@ -2,7 +2,7 @@ import type { INestApplication } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Server, ServerOptions } from 'socket.io';
-import { createSocketPool } from '../db/socket-pool.ts';
+import { createSocketPool, type SocketPool } from '../db/socket-pool.ts';
 import type { Env } from '../env.ts';
 import { MAX_SOCKET_PACKET_BYTES } from '../limits.ts';
 import { logger } from '../logger.ts';
@@ -11,14 +11,14 @@ export const SOCKET_PATH = '/api/socket';
 
 /** On PostgreSQL, events reach sockets that are connected to other servers too. */
 export class SocketAdapter extends IoAdapter {
-  private readonly pool: ReturnType<typeof createSocketPool> | undefined;
+  private readonly relay: SocketPool | undefined;
   private server: Server | undefined;
 
   constructor({ app, env }: { app: INestApplication; env: Env }) {
     // One event at a time from each socket keeps a person's messages in the order they were sent.
     super(app, { maxConcurrentMessages: 1, maxWaitingMessages: 1000 });
     if (!env.databaseUrl) return;
-    this.pool = createSocketPool({
+    this.relay = createSocketPool({
       url: env.databaseUrl,
       onListeningAgain: () => this.dropConnections(),
     });
@@ -32,9 +32,9 @@ export class SocketAdapter extends IoAdapter {
       serveClient: false,
       maxHttpBufferSize: MAX_SOCKET_PACKET_BYTES,
     } as ServerOptions) as Server;
-    if (this.pool)
+    if (this.relay)
       server.adapter(
-        createAdapter(this.pool, {
+        createAdapter(this.relay.pool, {
           errorHandler: (error) => logger.warn({ error }, 'event not relayed'),
         }),
       );
@@ -43,7 +43,7 @@ export class SocketAdapter extends IoAdapter {
   }
 
   override async dispose(): Promise<void> {
-    await this.pool?.end();
+    await this.relay?.close();
   }
 
   /** Events from other servers were missed. Reconnecting makes each app prove its session and fetch what it lacks. */

@@ -1,12 +1,12 @@
 import type { KeptMark } from '@flatshare/contract';
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
-import { getDb } from '../index.ts';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { getDb, inTransaction } from '../index.ts';
+import { isListedAfter, type ListPosition } from '../list-position.ts';
 import { adMarkTable, adTable } from '../schema/ads.ts';
 import { IS_PUBLIC_AD } from './ad-cards.ts';
 
 type MarkKey = { userId: string; adId: string };
 export type MarkRow = typeof adMarkTable.$inferSelect;
-export type MarkPosition = Pick<MarkRow, 'createdAt' | 'adId'>;
 
 const NEWEST_FIRST = [desc(adMarkTable.createdAt), desc(adMarkTable.adId)];
 
@@ -40,12 +40,18 @@ export async function dbSetMark({
     .onConflictDoUpdate({
       target: [adMarkTable.userId, adMarkTable.adId],
       set: { mark: values.mark, createdAt: now },
-      setWhere: ne(adMarkTable.mark, values.mark),
+      setWhere: sql`${adMarkTable.mark} is distinct from ${values.mark}`,
     });
 }
 
-export async function dbClearMark(key: MarkKey): Promise<void> {
-  await getDb().delete(adMarkTable).where(isMark(key));
+/** Keeps a note, so that a stray tap on the heart loses nothing. */
+export function dbClearMark(key: MarkKey): Promise<void> {
+  return inTransaction(async () => {
+    await getDb().update(adMarkTable).set({ mark: null }).where(isMark(key));
+    await getDb()
+      .delete(adMarkTable)
+      .where(and(isMark(key), eq(adMarkTable.note, '')));
+  });
 }
 
 /** Returns false if the user has not saved the ad. */
@@ -65,11 +71,14 @@ export async function dbListMarkedIds({
   userId,
 }: {
   userId: string;
-}): Promise<Pick<MarkRow, 'adId' | 'mark'>[]> {
+}): Promise<{ adId: string; mark: KeptMark }[]> {
   return getDb()
-    .select({ adId: adMarkTable.adId, mark: adMarkTable.mark })
+    .select({
+      adId: adMarkTable.adId,
+      mark: sql<KeptMark>`${adMarkTable.mark}`,
+    })
     .from(adMarkTable)
-    .where(eq(adMarkTable.userId, userId))
+    .where(and(eq(adMarkTable.userId, userId), isNotNull(adMarkTable.mark)))
     .orderBy(...NEWEST_FIRST);
 }
 
@@ -81,7 +90,7 @@ export async function dbListMarks({
 }: {
   userId: string;
   mark: KeptMark;
-  after?: MarkPosition;
+  after: ListPosition | undefined;
   limit: number;
 }): Promise<MarkRow[]> {
   return getDb()
@@ -91,8 +100,11 @@ export async function dbListMarks({
       and(
         eq(adMarkTable.userId, userId),
         eq(adMarkTable.mark, mark),
-        after &&
-          sql`(${adMarkTable.createdAt}, ${adMarkTable.adId}) < (${after.createdAt.toISOString()}::timestamptz, ${after.adId}::uuid)`,
+        isListedAfter({
+          time: adMarkTable.createdAt,
+          id: adMarkTable.adId,
+          after,
+        }),
       ),
     )
     .orderBy(...NEWEST_FIRST)

@@ -192,7 +192,8 @@ export const adMarkTable = pgTable(
     userId: profileReference(),
     /** No foreign key: a saved ad that is deleted stays in the list, without content. */
     adId: uuid().notNull(),
-    mark: markEnum().notNull(),
+    /** Null where the mark was cleared and the note stays. */
+    mark: markEnum(),
     note: text().notNull().default(''),
     createdAt: createdAtColumn(),
   },
