@@ -1,0 +1,1 @@
+ALTER TABLE "ad_mark" ALTER COLUMN "mark" DROP NOT NULL;
