@@ -78,7 +78,7 @@ test('a second room starts from the first, and each ad then shows the other', as
   await addPhotos(page, 1);
   await fill(page, 'Title', 'Snug single at the back');
   await press(page, 'Publish');
-  await button(page, 'Snug single at the back, Live').click();
+  await button(page, /^Snug single at the back, Live/).click();
   await expect(page.getByText('Other rooms in')).toBeVisible();
 
   const seeker = await api.signUp();

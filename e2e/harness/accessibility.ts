@@ -19,20 +19,18 @@ function findSmallControls(page: Page): Promise<string[]> {
 }
 
 async function findViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .analyze();
+  const { violations } = await new AxeBuilder({ page }).analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html}`),
   );
 }
 
-/** Checks what is on screen with axe, and the size of its controls. It looks again while something is still fading in. */
+/** Runs axe in light and dark, and measures the controls. It looks again while something is still fading in. */
 export async function expectAccessible(page: Page): Promise<void> {
-  await expect
-    .poll(async () => [
-      ...(await findViolations(page)),
-      ...(await findSmallControls(page)),
-    ])
-    .toEqual([]);
+  const message = `at ${page.url()}`;
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect.poll(() => findViolations(page), { message }).toEqual([]);
+  }
+  await expect.poll(() => findSmallControls(page), { message }).toEqual([]);
 }

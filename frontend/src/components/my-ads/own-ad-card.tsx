@@ -14,7 +14,7 @@ import {
   TextButton,
 } from '../ui';
 import { OwnAdProgress } from './own-ad-progress';
-import { getOwnAdTitle, OwnAdSummary } from './own-ad-summary';
+import { describeOwnAd, OwnAdSummary } from './own-ad-summary';
 import { getDaysUntilPause, listActions, type OwnAd } from './own-ads';
 import { ACTION_ICONS, useAdActions } from './use-ad-actions';
 
@@ -24,7 +24,7 @@ export function OwnAdCard({ own, now }: { own: OwnAd; now: Date }): ReactNode {
   const navigation = useNavigation();
   const { run, isAvailable, running } = useAdActions(own);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const title = getOwnAdTitle(own);
+  const { title, rent, place } = describeOwnAd(own);
   const actions = listActions({ own, now });
   const daysUntilPause = own.ad && getDaysUntilPause({ ad: own.ad, now });
 
@@ -75,7 +75,9 @@ export function OwnAdCard({ own, now }: { own: OwnAd; now: Date }): ReactNode {
     <>
       <PressableCard
         testID="own-ad"
-        label={`${title}, ${t(`labels.status.${own.status}`)}`}
+        label={[title, t(`labels.status.${own.status}`), rent, place]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() =>
           navigation.navigate(own.status === 'draft' ? 'AdEditor' : 'Ad', {
             adId: own.id,

@@ -21,7 +21,7 @@ const STATUS_TONES: Record<AdStatus, Tone> = {
 };
 
 /** A published ad is shown as seekers see it, and a draft as it was last typed. */
-function describeOwnAd({ status, ad, draft }: OwnAd): {
+export function describeOwnAd({ status, ad, draft }: OwnAd): {
   title: string;
   rent: string;
   place: string;
@@ -40,10 +40,6 @@ function describeOwnAd({ status, ad, draft }: OwnAd): {
       : '',
     place: [describeType(fields), area].filter(Boolean).join(' · '),
   };
-}
-
-export function getOwnAdTitle(own: OwnAd): string {
-  return describeOwnAd(own).title;
 }
 
 export function OwnAdSummary({ own }: { own: OwnAd }): ReactNode {
