@@ -78,7 +78,7 @@ test.describe('accessible in light and dark, at 320 wide', () => {
     await button(page, /^Test user/).click();
     await check(page.getByText('Today'));
     for (const [path, landmark] of [
-      [`/thread?adId=${other.id}`, button(page, /^Open the ad/)],
+      [`/thread?adId=${other.id}`, button(page, /^Bright double room/)],
       [`/upgrade?adId=${other.id}`, page.getByText(/^That ad is new/)],
       [`/ads/${other.id}/report`, button(page, 'Send report')],
       ['/feedback', button(page, 'Send feedback')],

@@ -85,7 +85,7 @@ test('check 8: a message reaches the other browser within 3 seconds', async ({
   const asha = await openApp({ user: seeker, path });
   const ben = await openApp({ user: owner });
   await ben.getByRole('tab', { name: 'Messages, 1 unread' }).click();
-  await button(ben, /^Asha, 1 unread/).click();
+  await button(ben, /^Asha.*1 unread$/).click();
   await expect(button(ben, 'Block')).toBeVisible();
 
   await send(asha, QUESTION);

@@ -18,15 +18,14 @@ import {
 import { requestCode, signIn } from '../fetch/auth';
 import { toApiProblem } from '../fetch/client';
 import { t } from '../locales';
-import { space, useAppTheme, useColumnWidth } from '../styles';
+import { space, useAppTheme, useColumnWidth, useIsStacked } from '../styles';
 import { showToast } from '../utils/toast';
-
-const LARGE_FONT_SCALE = 1.3;
 
 function Hero(): ReactNode {
   const { colors } = useAppTheme();
   const { top } = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const isStacked = useIsStacked();
   const sceneHeight = Math.min(useColumnWidth() * 0.615, height * 0.3);
   return (
     <View
@@ -52,11 +51,7 @@ function Hero(): ReactNode {
         />
       </View>
       {/* With large text, the picture would push the field off the screen. */}
-      {fontScale < LARGE_FONT_SCALE ? (
-        <StreetScene height={sceneHeight} />
-      ) : (
-        <View />
-      )}
+      {isStacked ? <View /> : <StreetScene height={sceneHeight} />}
     </View>
   );
 }

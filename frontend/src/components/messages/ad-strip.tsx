@@ -23,7 +23,7 @@ export function AdStrip({ ad }: { ad: Conversation['ad'] }): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={t('messages.thread.openAd', { title: ad.title })}
+      accessibilityHint={t('messages.thread.openAd')}
       onPress={() => navigation.navigate('Ad', { adId: ad.id })}
       style={({ pressed }) => [
         styles.margin,

@@ -39,9 +39,6 @@ export function ConversationRow({
   return (
     <Pressable
       role="button"
-      aria-label={[name, unread, subject, preview, moment]
-        .filter(Boolean)
-        .join(', ')}
       onPress={onPress}
       style={({ pressed }) => [
         styles.row,
@@ -77,7 +74,11 @@ export function ConversationRow({
           >
             {preview}
           </Text>
-          <CountBadge count={unreadCount} />
+          {unread && (
+            <View accessible role="img" aria-label={unread}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
         </View>
       </View>
     </Pressable>

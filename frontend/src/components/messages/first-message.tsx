@@ -6,10 +6,7 @@ import uuid from 'react-native-uuid';
 import { pushService } from '../../device/push';
 import { useAdDetail } from '../../fetch/ads';
 import { toApiProblem } from '../../fetch/client';
-import {
-  startConversation,
-  useConversationAbout,
-} from '../../fetch/conversations';
+import { startConversation } from '../../fetch/conversations';
 import { t } from '../../locales';
 import { EmptyState, Screen, useLeaveGuard } from '../ui';
 import { AdStrip } from './ad-strip';
@@ -29,7 +26,7 @@ export function FirstMessage({
 }): ReactNode {
   const navigation = useNavigation();
   const ad = useAdDetail(adId).data;
-  const existing = useConversationAbout(roomWantedId ? undefined : adId).data;
+  const existingId = roomWantedId ? undefined : ad?.conversationId;
   // The id changes only with the text, so sending again after a timeout makes one message.
   const [{ text, clientId }, setDraft] = useState(() => ({
     text: '',
@@ -46,7 +43,7 @@ export function FirstMessage({
   });
   const problem = opening.error ? toApiProblem(opening.error) : undefined;
   const conversationId =
-    opening.data?.id ?? (text === '' ? existing?.id : undefined);
+    opening.data?.id ?? (text === '' ? existingId : undefined);
 
   useLeaveGuard(text.trim() !== '' && !conversationId);
   useEffect(() => {

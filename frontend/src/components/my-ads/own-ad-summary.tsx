@@ -66,20 +66,18 @@ export function OwnAdSummary({ own }: { own: OwnAd }): ReactNode {
         )}
       </View>
       <View style={styles.words}>
-        <View style={styles.top}>
-          {rent ? (
-            <Text variant="titleMedium" style={styles.rent}>
-              {rent}
-            </Text>
-          ) : null}
+        <Text variant="titleMedium" numberOfLines={2}>
+          {title}
+        </Text>
+        <View style={styles.terms}>
           <Tag
             label={t(`labels.status.${status}`)}
             tone={STATUS_TONES[status]}
           />
+          <Text variant="titleMedium" style={styles.rent}>
+            {rent}
+          </Text>
         </View>
-        <Text variant="titleSmall" numberOfLines={2}>
-          {title}
-        </Text>
         <MutedText>{place}</MutedText>
       </View>
     </View>
@@ -98,12 +96,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
   },
   words: { flex: 1, gap: space.xs },
-  top: {
+  terms: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
+    columnGap: space.sm,
   },
   rent: { fontWeight: '700' },
 });

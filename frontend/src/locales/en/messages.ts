@@ -25,7 +25,7 @@ export const messages = {
     discardTitle: 'Discard this message?',
     discardMessage: 'It has not been sent.',
     older: 'Show earlier messages',
-    openAd: 'Open the ad: %{title}',
+    openAd: 'Opens the ad',
     openerTitle: 'Say hello',
     seekerOpener:
       'Say who you are, when you would move and when you could view. Never pay before you have seen the place.',

@@ -12,7 +12,8 @@ export const myAds = {
   saves: { one: 'save', other: 'saves' },
   enquiries: { one: 'enquiry', other: 'enquiries' },
   until: {
-    earlyContact: 'Only Premium members can write until %{when}.',
+    earlyContact:
+      'Early contact: only Premium members can write to you until %{when}.',
     boosted: 'Boosted until %{when}.',
   },
   readyToPublish: 'Ready to publish',
