@@ -6,7 +6,6 @@ import type {
 import {
   type InfiniteData,
   infiniteQueryOptions,
-  skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -20,7 +19,6 @@ export const conversationKeys = {
   all: ['conversations'],
   inbox: ['conversations', 'inbox'],
   one: (id: string) => ['conversations', 'one', id],
-  byAd: (adId: string | undefined) => ['conversations', 'by-ad', adId],
   messages: (id: string) => ['conversations', 'messages', id],
 };
 
@@ -63,23 +61,6 @@ export function useConversation(id: string): UseQueryResult<Conversation> {
     // The inbox's copy fills the header at once.
     placeholderData: () =>
       getLatestConversations()?.find((listed) => listed.id === id),
-  });
-}
-
-/** The viewer's conversation as a seeker about this ad, if there is one. */
-export function useConversationAbout(
-  adId: string | undefined,
-): UseQueryResult<Conversation | null> {
-  return useQuery({
-    queryKey: conversationKeys.byAd(adId),
-    queryFn: adId
-      ? async () =>
-          (
-            await api.get<{ conversation: Conversation | null }>(
-              `conversations/by-ad/${encodeURIComponent(adId)}`,
-            )
-          ).data.conversation
-      : skipToken,
   });
 }
 

@@ -75,7 +75,6 @@ export function TabBar({
                 size={22}
                 color={isSelected ? colors.onAccent : colors.onSurfaceVariant}
               />
-              <CountBadge count={count} style={styles.badge} />
             </View>
             <Text
               variant="labelMedium"
@@ -89,6 +88,7 @@ export function TabBar({
             >
               {label}
             </Text>
+            <CountBadge count={count} style={styles.badge} />
           </Pressable>
         );
       })}
@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  badge: { position: 'absolute', top: -3, left: 32 },
+  badge: { position: 'absolute', top: 7, left: '50%', marginLeft: space.xs },
   selected: { fontWeight: '700' },
 });
