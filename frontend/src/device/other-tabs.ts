@@ -1,5 +1,2 @@
 /** A phone runs one copy of the app, so nothing else writes to its storage. */
-export const onChangeInOtherTab: (
-  key: string,
-  listener: () => void,
-) => void = () => undefined;
+export function onChangeInOtherTab(_key: string, _listener: () => void): void {}

@@ -10,8 +10,6 @@ import { RootNavigator } from './root-navigator';
 import { navigationRef } from './use-background-work';
 
 jest.mock('react-native-maps', () => ({}));
-// Its gestures need a UI thread, which Jest does not have.
-jest.mock('../screens/gallery', () => ({ GalleryScreen: () => null }));
 
 watchLinks();
 const openLink = jest.mocked(Linking.addEventListener).mock.calls[0]?.[1];

@@ -1,14 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useState } from 'react';
-import type { StackParams } from '../route-params';
+import { type ComponentType, type ReactNode, useState } from 'react';
+import type { ScreenProps, StackParams } from '../route-params';
 import { AdScreen } from '../screens/ad';
 import { AdEditorScreen } from '../screens/ad-editor';
 import { DataSourcesScreen } from '../screens/data-sources';
 import { EditProfileScreen } from '../screens/edit-profile';
 import { FeedbackScreen } from '../screens/feedback';
 import { FiltersScreen } from '../screens/filters';
-import { GalleryScreen } from '../screens/gallery';
 import { PlacePickerScreen } from '../screens/place-picker';
 import { ReportScreen } from '../screens/report';
 import { RoomWantedScreen } from '../screens/room-wanted';
@@ -28,6 +27,11 @@ const SCREEN_OPTIONS = {
   // iOS 26 swipes back from anywhere, which would take drags from the rent slider and the drawing pad.
   fullScreenGestureEnabled: false,
 };
+
+/** Its gesture libraries are slow to start, so they wait until a photo is opened. */
+function loadGallery(): ComponentType<ScreenProps<'Gallery'>> {
+  return require('../screens/gallery').GalleryScreen;
+}
 
 export function SignedInNavigator(): ReactNode {
   const [canNavigate, setCanNavigate] = useState(false);
@@ -61,7 +65,7 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Screen name="DataSources" component={DataSourcesScreen} />
         <Stack.Group screenOptions={{ animation: 'fade' }}>
           <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
-          <Stack.Screen name="Gallery" component={GalleryScreen} />
+          <Stack.Screen name="Gallery" getComponent={loadGallery} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
