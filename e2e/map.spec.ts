@@ -1,14 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
+import { button } from './harness/controls.ts';
+import { swipeLeft } from './harness/swipe.ts';
 import { expect, test } from './harness/test.ts';
 
 const LEEDS_MAP = '/search?view=map&bbox=-1.62,53.78,-1.5,53.85';
 
-function button(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function pins(page: Page): Locator {
   return page.getByTestId('map-surface').getByRole('button');
+}
+
+function shownCard(page: Page): Locator {
+  return page.locator('[data-testid="map-card"]:not([aria-hidden="true"])');
 }
 
 function monthly(pounds: number) {
@@ -138,9 +140,7 @@ test('a tap reaches all three ads at one point, and hiding one leaves two', asyn
   for (const pounds of [500, 600, 700])
     await api.publishAd({ owner, overrides: monthly(pounds) });
   const page = await openApp({ user: await api.signUp(), path: LEEDS_MAP });
-  const card = page.locator(
-    '[data-testid="map-card"]:not([aria-hidden="true"])',
-  );
+  const card = shownCard(page);
 
   await button(page, '3 ads from £500 a month').click();
   await expect(card).toContainText('£500');
@@ -156,6 +156,23 @@ test('a tap reaches all three ads at one point, and hiding one leaves two', asyn
   await expect(page.getByTestId('results-total')).toHaveText('2 ads');
   await button(page, 'Undo').click();
   await expect(button(page, '3 ads from £500 a month')).toBeVisible();
+});
+
+test('a finger swipes through the ads at one point, and opens the one in view', async ({
+  api,
+  openApp,
+}) => {
+  const owner = await api.signUp();
+  await api.publishAd({ owner, overrides: monthly(500) });
+  const dearer = await api.publishAd({ owner, overrides: monthly(600) });
+  const page = await openApp({ user: await api.signUp(), path: LEEDS_MAP });
+  await button(page, '2 ads from £500 a month').tap();
+  await expect(shownCard(page)).toContainText('£500');
+
+  await swipeLeft(shownCard(page));
+  await expect(page.getByText('2 of 2 here')).toBeVisible();
+  await shownCard(page).tap();
+  await expect(page).toHaveURL(`/ads/${dearer.id}`);
 });
 
 test('a drawn area keeps only the ads inside it, on the map and in the list', async ({
@@ -220,9 +237,11 @@ test.describe('with sample ads', () => {
     await page.goto('/search?view=map&bbox=-9,49,2.5,61');
 
     async function readCounts(): Promise<number[]> {
-      const labels = await pins(page).evaluateAll((all) =>
-        all.map((pin) => pin.getAttribute('aria-label') ?? ''),
-      );
+      const labels = await pins(page)
+        .getByRole('img')
+        .evaluateAll((all) =>
+          all.map((pin) => pin.getAttribute('aria-label') ?? ''),
+        );
       return labels.map((label) => parseInt(label) || 1);
     }
 

@@ -10,7 +10,7 @@ import {
   RecentSearches,
   SavedSearches,
 } from '../components/home/history-sections';
-import { RoomWantedLinks } from '../components/home/room-wanted-links';
+import { RoomWantedLink } from '../components/home/room-wanted-link';
 import { SearchBar } from '../components/home/search-bar';
 import { isSameCriteria } from '../components/search/search-link';
 import {
@@ -76,7 +76,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
         <SearchBar onPress={() => navigation.navigate('PlacePicker')} />
 
         <View style={styles.sections}>
-          {role === 'advertiser' && <RoomWantedLinks role={role} />}
+          {role === 'advertiser' && <RoomWantedLink role={role} />}
           {isError && (
             <Callout
               tone="error"
@@ -106,7 +106,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
             />
             <CityShortcuts onSearch={openSearch} />
           </View>
-          {role !== 'advertiser' && <RoomWantedLinks role={role} />}
+          {role !== 'advertiser' && <RoomWantedLink role={role} />}
         </View>
 
         <TextButton

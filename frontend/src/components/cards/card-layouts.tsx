@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { t } from '../../locales';
+import { useMarksStore } from '../../stores/marks';
 import { space, TOUCH_TARGET, useAppTheme, useIsStacked } from '../../styles';
 import { Tag } from '../ui';
 import type { Badge, getFacts } from './card-content';
@@ -82,6 +83,7 @@ export function FullLayout(content: CardContent): ReactNode {
 export function CompactLayout(content: CardContent): ReactNode {
   const { ad, badges, facts, earlyContactEnd, rentDetail, bills } = content;
   const { colors } = useAppTheme();
+  const isHidden = useMarksStore(({ marks }) => marks[ad.id] === 'hidden');
   return (
     <View style={styles.compact}>
       <CardPhoto ad={ad} badges={badges} isSmall style={styles.compactPhoto}>
@@ -92,7 +94,7 @@ export function CompactLayout(content: CardContent): ReactNode {
         )}
       </CardPhoto>
       <View style={styles.compactBody}>
-        <View style={styles.besideButtons}>
+        <View style={isHidden ? styles.besideUnhide : styles.besideButtons}>
           <RentText ad={ad} size={18} />
         </View>
         <Text
@@ -146,5 +148,6 @@ const styles = StyleSheet.create({
   compactPhoto: { width: '33%', padding: 6 },
   tightCaption: { gap: 0, paddingHorizontal: space.xs },
   compactBody: { flex: 1, gap: 2, padding: 10, paddingLeft: space.md },
+  besideUnhide: { marginRight: TOUCH_TARGET * 2 + space.md },
   besideButtons: { marginRight: TOUCH_TARGET * 2 - space.sm },
 });

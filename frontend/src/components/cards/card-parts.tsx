@@ -124,12 +124,10 @@ export function FactLine({
   const color = isHighlighted ? colors.primary : colors.onSurfaceVariant;
   return (
     <View style={styles.fact}>
-      <View style={styles.factIcon}>
-        <Icon name={fact.icon} size={isSmall ? 14 : 17} color={color} />
-      </View>
+      <Icon name={fact.icon} size={isSmall ? 14 : 17} color={color} />
       <Text
         variant={isSmall ? 'bodySmall' : 'bodyMedium'}
-        numberOfLines={2}
+        numberOfLines={isSmall && !isHighlighted ? 1 : 2}
         style={[styles.shrink, { color }]}
       >
         {fact.text}
@@ -173,9 +171,9 @@ const styles = StyleSheet.create({
   fact: {
     maxWidth: '100%',
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 6,
   },
-  factIcon: { paddingTop: 1 },
   note: { flexDirection: 'row', gap: space.sm, padding: 10 },
   shrink: { flexShrink: 1 },
 });

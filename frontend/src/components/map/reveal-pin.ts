@@ -1,6 +1,6 @@
+import type { Point } from '@flatshare/contract';
 import { type Camera, fromScreen, toScreen, type Viewport } from './camera';
-import type { Pin } from './cluster-pins';
-import { getPinWidth, PIN_HEIGHT } from './pin-layout';
+import { getPinWidth, PIN_HEIGHT, type PinText } from './pin-layout';
 
 /** How much of the bottom of the map the card and its buttons cover. */
 const CARD_CLEARANCE = 280;
@@ -10,7 +10,7 @@ export function revealPin({
   pin,
   viewport,
 }: {
-  pin: Pin;
+  pin: Point & PinText;
   viewport: Viewport;
 }): Camera | undefined {
   const { width, height } = viewport.size;

@@ -1,6 +1,6 @@
 import type { MapPoint } from '@flatshare/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useMapPoints } from '../../fetch/map';
 import { useMarksStore } from '../../stores/marks';
@@ -27,6 +27,14 @@ export function usePins({
     ),
   );
   const { zoom } = viewport.camera;
-  const pins = useMemo(() => clusterPins({ points, zoom }), [points, zoom]);
+  // Zooming in would split the last reply into hundreds of pins, mostly off screen, just as the next arrives.
+  const [replyZoom, setReplyZoom] = useState(zoom);
+  const isWaiting = query.isPlaceholderData && query.isFetching;
+  if (!isWaiting && replyZoom !== zoom) setReplyZoom(zoom);
+  const pinZoom = isWaiting ? Math.min(zoom, replyZoom) : zoom;
+  const pins = useMemo(
+    () => clusterPins({ points, zoom: pinZoom }),
+    [points, pinZoom],
+  );
   return { pins, query };
 }

@@ -17,7 +17,7 @@ export const card = {
   districtOnly: 'Located by district',
   availableNow: 'Available now',
   availableFrom: 'Available %{date}',
-  wholeProperty: 'Whole property, no flatmates',
+  wholeProperty: 'Whole property',
   noFlatmates: 'No flatmates yet',
   flatmates: { one: '1 flatmate', other: '%{count} flatmates' },
   student: { one: '1 student', other: '%{count} students' },
