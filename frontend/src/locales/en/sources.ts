@@ -2,6 +2,12 @@ export const sources = {
   title: 'Data sources',
   intro:
     'Postcodes, places and stations come from open data that our server holds. Searching sends nothing to these providers.',
+  licences: {
+    ogl: 'Open Government Licence',
+    ccBy: 'CC BY 4.0',
+    odbl: 'Open Database Licence',
+    osm: 'OpenStreetMap copyright',
+  },
   credits: {
     postcodes: {
       title: 'Postcodes of Great Britain',
