@@ -107,5 +107,5 @@ test('Share copies a link that opens the ad for someone else', async ({
   const link = await page.evaluate(() => navigator.clipboard.readText());
 
   const friend = await openApp({ user: await api.signUp(), path: link });
-  await expect(friend.getByText(title)).toBeVisible();
+  await expect(friend.getByText(String(title))).toBeVisible();
 });

@@ -258,9 +258,10 @@ const styles = StyleSheet.create({
   overline: {
     minHeight: 18,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.md,
+    columnGap: space.md,
   },
   title: { fontWeight: '700' },
   questions: { gap: space.lg },

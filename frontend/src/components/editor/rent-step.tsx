@@ -11,8 +11,8 @@ import {
 import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 import { t } from '../../locales';
-import { useAppTheme } from '../../styles';
 import { toTypedMoney } from '../../utils/ad-form';
+import { MutedText } from '../ad/ad-parts';
 import { useSimilarRents } from '../ad/rent-comparison';
 import { roundToPounds } from '../cards/card-text';
 import { Chip, MultiChoiceChips, SectionPanel, SegmentedSwitch } from '../ui';
@@ -40,7 +40,6 @@ function describeConversion(rent: Rent): string {
 }
 
 function SimilarRents(): ReactNode {
-  const { colors } = useAppTheme();
   const { draft, reading } = useEditor();
   const guide = useSimilarRents({
     ...reading.fields,
@@ -56,14 +55,14 @@ function SimilarRents(): ReactNode {
           median: formatPounds(roundToPounds(guide.medianPcm)),
         })}
       </Text>
-      <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+      <MutedText>
         {t('editor.rent.guideBody', {
           low: formatPounds(roundToPounds(guide.lowerQuartilePcm)),
           high: formatPounds(roundToPounds(guide.upperQuartilePcm)),
           count: guide.count,
           radius: t('ad.miles', { count: guide.radiusMiles }),
         })}
-      </Text>
+      </MutedText>
     </SectionPanel>
   );
 }

@@ -8,6 +8,7 @@ import { useIsOffline } from '../../stores/connection';
 import { updateDraft } from '../../stores/drafts';
 import { space, useAppTheme } from '../../styles';
 import type { AdLocation } from '../../utils/ad-form';
+import { MutedText } from '../ad/ad-parts';
 import { AreaMap } from '../map/area-map';
 import { Callout, Chip, Icon, SectionPanel } from '../ui';
 import { type Editor, useEditor } from './editor-context';
@@ -67,22 +68,21 @@ function FoundArea({
   const { areaName, postcode, postcodeDistrict, locationPrecision } = location;
   const isCorrected =
     typed.replace(/\s/g, '').toUpperCase() !== postcode.replace(' ', '');
-  const muted = { color: colors.onSurfaceVariant };
   return (
     <SectionPanel>
       <View aria-live="polite" style={styles.area}>
         <Icon name="map-marker-check" size={32} color={colors.accent} />
         <View style={styles.words}>
           <Text variant="titleLarge">{areaName}</Text>
-          <Text variant="bodyMedium" style={muted}>
+          <MutedText>
             {isCorrected ? t('editor.where.corrected', { postcode }) : postcode}
-          </Text>
+          </MutedText>
         </View>
       </View>
       {locationPrecision === 'district' && (
-        <Text variant="bodyMedium" style={muted}>
+        <MutedText>
           {t('editor.where.districtOnly', { district: postcodeDistrict })}
-        </Text>
+        </MutedText>
       )}
     </SectionPanel>
   );
