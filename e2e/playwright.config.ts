@@ -21,8 +21,6 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath,
-      // The map needs WebGL, and a machine without a GPU draws it in software.
-      args: ['--enable-unsafe-swiftshader'],
     },
   },
 });
