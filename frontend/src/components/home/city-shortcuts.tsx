@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
-import { toApiProblem } from '../../fetch/client';
 import { fetchBestPlace } from '../../fetch/places';
 import type { NewSearch } from '../../stores/search';
 import { radius, space, useAppTheme, useIsStacked } from '../../styles';
-import { showToast } from '../../utils/toast';
-import { PRESSED_OPACITY } from '../ui';
+import { PRESSED_OPACITY, showProblem } from '../ui';
 import { CITIES, ROOFTOPS } from './cities';
 
 export function CityShortcuts({
@@ -20,12 +18,8 @@ export function CityShortcuts({
   const isStacked = useIsStacked();
 
   async function searchCity(name: string): Promise<void> {
-    try {
-      const place = await fetchBestPlace(name);
-      if (place) onSearch({ criteria: { areas: [placeToSearchArea(place)] } });
-    } catch (error) {
-      showToast({ message: toApiProblem(error).message });
-    }
+    const place = await fetchBestPlace(name).catch(showProblem);
+    if (place) onSearch({ criteria: { areas: [placeToSearchArea(place)] } });
   }
 
   return (

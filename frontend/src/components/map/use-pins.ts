@@ -27,7 +27,7 @@ export function usePins({
     ),
   );
   const { zoom } = viewport.camera;
-  // Zooming in would split the last reply into hundreds of pins, mostly off screen, just as the next arrives.
+  // Zooming in would split the last reply into many pins, mostly off screen, just as the next arrives.
   const [replyZoom, setReplyZoom] = useState(zoom);
   const isWaiting = query.isPlaceholderData && query.isFetching;
   if (!isWaiting && replyZoom !== zoom) setReplyZoom(zoom);

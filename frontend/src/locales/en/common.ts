@@ -7,7 +7,6 @@ export const common = {
   close: 'Close',
   back: 'Back',
   next: 'Next',
-  edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',
   yes: 'Yes',
