@@ -40,6 +40,13 @@ export function CardList<Item>({
       if (top === lastTop) return;
       lastTop = top;
       await listRef.current?.scrollToIndex({ index, viewOffset });
+      // That jump stops short of the footer.
+      const landed = listRef.current?.getLayout(index);
+      if (landed)
+        listRef.current?.scrollToOffset({
+          offset: landed.y + viewOffset,
+          animated: false,
+        });
     }
   }
 
@@ -49,6 +56,8 @@ export function CardList<Item>({
       ref={listRef}
       // It would keep a first card that has just been added above the top edge.
       maintainVisibleContentPosition={{ disabled: true }}
+      // A browser reports the end of a scroll late, and a quick tap would leave before it.
+      scrollEventThrottle={1}
       onLoad={() => void restorePlace()}
       onScroll={({ nativeEvent }) => rememberPlace(nativeEvent.contentOffset.y)}
     />
