@@ -7,7 +7,6 @@ import {
 import type { AdWithPhotos } from '../db/functions/ads.ts';
 import type { AdRow } from '../db/schema/ads.ts';
 import { toPhoto } from '../photos/image-urls.ts';
-import { toWeeklyRentAsEntered } from './ad-card.ts';
 
 function toTimestamp(instant: Date | null): string | null {
   return instant?.toISOString() ?? null;
@@ -59,7 +58,7 @@ export function toPublicAd(row: AdWithPhotos): Omit<Ad, 'postcode'> {
     ...pickPlainAnswers(row),
     rent: toRent(row),
     rentPcm: row.rentPcm,
-    rentPw: toWeeklyRentAsEntered(row),
+    rentPw: row.rentPw,
     areaName: row.areaName,
     postcodeDistrict: row.postcodeDistrict,
     nation: row.nation,

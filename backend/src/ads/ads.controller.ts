@@ -9,12 +9,11 @@ import {
 import { Controller, Get, Param, Query } from '@nestjs/common';
 import { notFound } from '../api-error.ts';
 import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
-import { dbGetAdCardRows } from '../db/functions/ad-cards.ts';
+import { dbGetAdCards } from '../db/functions/ad-cards.ts';
 import { dbFindAdDetail, dbRecordAdView } from '../db/functions/ad-details.ts';
 import { Replies } from '../http/replies.ts';
 import { PlacesService } from '../places/places.service.ts';
 import { toPublicProfile } from '../profiles/public-profile.ts';
-import { toAdCard } from './ad-card.ts';
 import { toOwnersAd, toPublicAd } from './ad-mapping.ts';
 
 const STATIONS_SHOWN = 3;
@@ -28,7 +27,7 @@ export class AdsController {
   async getCards(
     @Query({ schema: cardsQuerySchema }) { ids }: { ids: string[] },
   ): Promise<AdCards> {
-    return { ads: (await dbGetAdCardRows({ ids })).map(toAdCard) };
+    return { ads: await dbGetAdCards({ ids }) };
   }
 
   @Get(':id')
@@ -42,10 +41,10 @@ export class AdsController {
 
     const { ad } = detail;
     const isOwn = ad.ownerId === viewer.id;
-    if (!isOwn && !detail.hasViewed) {
-      await dbRecordAdView({ id, viewerId: viewer.id });
-    }
-    const otherRooms = await dbGetAdCardRows({ ids: detail.otherRoomIds });
+    const [otherRooms] = await Promise.all([
+      dbGetAdCards({ ids: detail.otherRoomIds }),
+      isOwn || detail.hasViewed || dbRecordAdView({ id, viewerId: viewer.id }),
+    ]);
     // From the centre of a whole district, a distance would mislead.
     const isPlaced = ad.locationPrecision === 'postcode';
     return {
@@ -59,7 +58,7 @@ export class AdsController {
               limit: STATIONS_SHOWN,
             })
           : [],
-      otherRooms: otherRooms.map(toAdCard),
+      otherRooms,
       note: detail.note ?? '',
       conversationId: detail.conversationId,
     };

@@ -17,7 +17,7 @@ import { Body, Controller, Get, Param, Put, Query } from '@nestjs/common';
 import { notFound } from '../api-error.ts';
 import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
 import { Clock } from '../clock.ts';
-import { dbGetAdCardRows } from '../db/functions/ad-cards.ts';
+import { dbGetAdCards } from '../db/functions/ad-cards.ts';
 import {
   dbClearMark,
   dbCountMarksBeside,
@@ -28,7 +28,6 @@ import {
 } from '../db/functions/marks.ts';
 import { Replies } from '../http/replies.ts';
 import { loadNewestFirstPage } from '../newest-first-page.ts';
-import { toAdCard } from './ad-card.ts';
 import { conflict } from './own-ad.ts';
 
 const PAGE_SIZE = 50;
@@ -93,8 +92,8 @@ export class MarksController {
       load: (range) => dbListMarks({ userId: viewer.id, mark, ...range }),
       positionOf: ({ createdAt, adId }) => ({ time: createdAt, id: adId }),
     });
-    const cards = await dbGetAdCardRows({ ids: marks.map(({ adId }) => adId) });
-    const cardById = new Map(cards.map((row) => [row.id, toAdCard(row)]));
+    const cards = await dbGetAdCards({ ids: marks.map(({ adId }) => adId) });
+    const cardById = new Map(cards.map((card) => [card.id, card]));
     return {
       items: marks.map(({ adId, note }) => ({
         adId,

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   type AdFields,
   type AdProblems,
@@ -79,21 +80,28 @@ export function assertFitToPublish({
   throw refuseAnswers({ code, problems });
 }
 
-/** The one place that moves `updatedAt`, which starts the 60 days afresh. */
+/** The one place that moves `updatedAt`, which starts the 60 days afresh. The ad must be locked. */
 export async function recordOwnerAction({
   ad,
   now,
-  changes,
+  changes = {},
 }: {
   ad: AdWithPhotos;
   now: Date;
   changes?: AdChanges;
 }): Promise<AdWithPhotos> {
   if (ad.staleWarnedAt) await dbWithdrawStaleNotices({ ads: [ad] });
+  const differing = Object.entries(changes).filter(
+    ([name, value]) => !isDeepStrictEqual(value, ad[name as keyof AdChanges]),
+  );
   const updated = await dbUpdateOwnAd({
     id: ad.id,
     ownerId: ad.ownerId,
-    changes: { ...changes, updatedAt: now, staleWarnedAt: null },
+    changes: {
+      ...Object.fromEntries(differing),
+      updatedAt: now,
+      staleWarnedAt: null,
+    },
   });
   if (!updated) throw notFound();
   return updated;

@@ -7,7 +7,7 @@ import { Reflector } from '@nestjs/core';
 import type { FastifyRequest } from 'fastify';
 import { RequestThrottle } from './request-throttle.ts';
 import { SessionsService } from './sessions.service.ts';
-import { IS_PUBLIC } from './viewer.ts';
+import { IS_PUBLIC, WANTS_SEARCHER } from './viewer.ts';
 
 function readBearerToken(request: FastifyRequest): string {
   return (
@@ -35,7 +35,13 @@ export class AuthGuard implements CanActivate {
       await this.throttle.countForAddress(request.ip);
       return true;
     }
-    request.viewer = await this.sessions.identify(readBearerToken(request));
+    const token = readBearerToken(request);
+    request.viewer = await (this.reflector.get(
+      WANTS_SEARCHER,
+      context.getHandler(),
+    )
+      ? this.sessions.identifySearcher(token)
+      : this.sessions.identify(token));
     await this.throttle.countForUser(request.viewer.id);
     return true;
   }

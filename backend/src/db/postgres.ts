@@ -94,7 +94,7 @@ export async function openPostgres({
 }): Promise<Engine> {
   await migrateInTurn(url);
   const pool = createPool({ url, size: poolSize });
-  // A new instance would work out every column's name again.
+  // One for each connection, and used for its transactions too, so that `prepareOnce` holds inside them.
   const dbByClient = new WeakMap<pg.PoolClient, Engine['db']>();
 
   return {
@@ -106,7 +106,7 @@ export async function openPostgres({
         const db =
           dbByClient.get(client) ?? drizzle({ client, casing: CASING });
         dbByClient.set(client, db);
-        return await db.transaction(work);
+        return await db.transaction(() => work(db));
       } finally {
         client.release();
       }

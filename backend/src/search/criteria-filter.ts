@@ -1,11 +1,15 @@
 import type { Criteria } from '@flatshare/contract';
 import type { Filter } from './read-model/ad-index.ts';
-import { between, type ColumnTest, equals } from './read-model/column-test.ts';
+import type { AdList } from './read-model/ad-list.ts';
+import type { AdSet } from './read-model/ad-set.ts';
 import {
-  type ChoiceColumn,
-  COLUMNS,
-  toDayNumber,
-} from './read-model/columns.ts';
+  anyOf,
+  atLeast,
+  atMost,
+  type ColumnTest,
+  has,
+} from './read-model/column-test.ts';
+import { type Column, COLUMNS, toDayNumber } from './read-model/columns.ts';
 import {
   anyAreaRegion,
   boxRegion,
@@ -18,9 +22,9 @@ export type SearchContext = {
   now: Date;
   isPremium: boolean;
   /** The viewer's hidden and own ads. */
-  exceptIds: readonly string[];
+  except?: AdList;
   /** The ads that hold the criteria's keywords. */
-  keywordMatches?: ReadonlySet<string>;
+  keywordMatches?: AdSet;
 };
 
 type Rule<Value> = (
@@ -28,13 +32,18 @@ type Rule<Value> = (
   search: { criteria: Criteria; context: SearchContext },
 ) => (ColumnTest | Region)[];
 
-function oneOf<Option>(
-  column: ChoiceColumn<Option>,
+function oneOf<Option extends string>(
+  flags: Record<Option, Column>,
   wanted: Option[],
-): ColumnTest {
-  return wanted.flatMap((option) =>
-    equals(column, column.options.indexOf(option) + 1),
-  );
+): ColumnTest[] {
+  return [anyOf(wanted.map((option) => flags[option]))];
+}
+
+function allOf<Option extends string>(
+  flags: Record<Option, Column>,
+  wanted: Option[],
+): ColumnTest[] {
+  return wanted.map((option) => has(flags[option]));
 }
 
 /** The one definition of what matches. Lists, the map, counts and alerts all come through it. */
@@ -46,62 +55,57 @@ const RULES: {
   areas: (areas) => [anyAreaRegion(areas)],
   polygon: (polygon) => [polygonRegion(polygon)],
 
-  type: (type) => [oneOf(COLUMNS.type, [type])],
-  rentMin: (min) => [between(COLUMNS.rentPcm, { min })],
-  rentMax: (max) => [between(COLUMNS.rentPcm, { max })],
-  billsIncluded: () => [equals(COLUMNS.billsIncluded, true)],
-  moveIn(moveIn, { criteria: { moveInWindowDays: window }, context }) {
+  type: (type) => oneOf(COLUMNS.type, [type]),
+  rentMin: (min) => [atLeast(COLUMNS.rentPcm, min)],
+  rentMax: (max) => [atMost(COLUMNS.rentPcm, max)],
+  billsIncluded: () => [has(COLUMNS.billsIncluded)],
+  moveIn(moveIn, { criteria: { moveInWindowDays: window = 0 }, context }) {
     // Any day that has passed, the seeker's or the ad's, means today.
     const today = toDayNumber(context.now);
     const day = Math.max(today, toDayNumber(moveIn));
-    const min = window && day - window > today ? day - window : 0;
-    return [between(COLUMNS.availableDay, { min, max: day + (window ?? 0) })];
+    const inTime = atMost(COLUMNS.availableDay, day + window);
+    return window && day - window > today
+      ? [inTime, atLeast(COLUMNS.availableDay, day - window)]
+      : [inTime];
   },
   moveInWindowDays: 'read elsewhere',
   stayMonths: (months) => [
-    between(COLUMNS.minStayMonths, { max: months }),
-    between(COLUMNS.maxStayMonths, { min: months }),
+    atMost(COLUMNS.minStayMonths, months),
+    atLeast(COLUMNS.maxStayMonths, months),
   ],
-  partWeek: (wanted) =>
-    wanted === 'only' ? [equals(COLUMNS.partWeek, true)] : [],
+  partWeek: (wanted) => (wanted === 'only' ? [has(COLUMNS.partWeek)] : []),
 
-  roomSizes: (sizes) => [oneOf(COLUMNS.roomSize, sizes)],
-  bedroomsMin: (min) => [between(COLUMNS.bedrooms, { min })],
-  bedroomsMax: (max) => [between(COLUMNS.bedrooms, { min: 1, max })],
-  propertyTypes: (types) => [oneOf(COLUMNS.propertyType, types)],
-  furnishings: (furnishings) => [oneOf(COLUMNS.furnishing, furnishings)],
-  amenities: (amenities) =>
-    amenities.map((amenity) => equals(COLUMNS.amenities[amenity], true)),
-  advertiserTypes: (types) => [oneOf(COLUMNS.advertiserType, types)],
-  nearStation: () => [equals(COLUMNS.nearStation, true)],
+  roomSizes: (sizes) => oneOf(COLUMNS.roomSize, sizes),
+  bedroomsMin: (min) => [atLeast(COLUMNS.bedrooms, min)],
+  bedroomsMax: (max) => [
+    atLeast(COLUMNS.bedrooms, 1),
+    atMost(COLUMNS.bedrooms, max),
+  ],
+  propertyTypes: (types) => oneOf(COLUMNS.propertyType, types),
+  furnishings: (furnishings) => oneOf(COLUMNS.furnishing, furnishings),
+  amenities: (amenities) => allOf(COLUMNS.amenities, amenities),
+  advertiserTypes: (types) => oneOf(COLUMNS.advertiserType, types),
+  nearStation: () => [has(COLUMNS.nearStation)],
   keywords: 'read elsewhere',
   canContactNow: (_, { context }) =>
     context.isPremium
       ? []
-      : [between(COLUMNS.earlyAccessUntil, { max: context.now.getTime() })],
+      : [atMost(COLUMNS.earlyAccessUntil, context.now.getTime())],
 
-  flatmatesMin: (min) => [between(COLUMNS.flatmates, { min })],
-  flatmatesMax: (max) => [between(COLUMNS.flatmates, { max })],
-  flatmateAgeMin: (min) => [between(COLUMNS.oldestAge, { min })],
-  flatmateAgeMax: (max) => [between(COLUMNS.youngestAge, { max })],
-  flatmateOccupations: (occupations) => [
-    occupations.flatMap((occupation) =>
-      equals(COLUMNS.mayHouse[occupation], true),
-    ),
-  ],
-  genderMixes: (mixes) => [
-    [...equals(COLUMNS.genderMix, 0), ...oneOf(COLUMNS.genderMix, mixes)],
-  ],
-  noPets: () => [equals(COLUMNS.hasPets, false)],
-  noSmoking: () => [equals(COLUMNS.hasSmoking, false)],
-  welcomes: (welcomes) =>
-    welcomes.map((who) => equals(COLUMNS.mayWelcome[who], true)),
+  flatmatesMin: (min) => [atLeast(COLUMNS.flatmates, min)],
+  flatmatesMax: (max) => [atMost(COLUMNS.flatmates, max)],
+  flatmateAgeMin: (min) => [atLeast(COLUMNS.oldestAge, min)],
+  flatmateAgeMax: (max) => [atMost(COLUMNS.youngestAge, max)],
+  flatmateOccupations: (occupations) => oneOf(COLUMNS.mayHouse, occupations),
+  genderMixes: (mixes) => oneOf(COLUMNS.mayHaveMix, mixes),
+  noPets: () => [has(COLUMNS.noPets)],
+  noSmoking: () => [has(COLUMNS.noSmoking)],
+  welcomes: (welcomes) => allOf(COLUMNS.mayWelcome, welcomes),
 };
 
-const CRITERION_NAMES = Object.keys(RULES) as (keyof Criteria)[];
-
 export function listSetCriteria(criteria: Criteria): (keyof Criteria)[] {
-  return CRITERION_NAMES.filter((name) => {
+  return (Object.keys(criteria) as (keyof Criteria)[]).filter((name) => {
+    if (!(name in RULES)) return false;
     const value = criteria[name];
     return Array.isArray(value)
       ? value.length > 0
@@ -109,7 +113,7 @@ export function listSetCriteria(criteria: Criteria): (keyof Criteria)[] {
   });
 }
 
-const FULL_WEEK_ONLY = equals(COLUMNS.partWeek, false);
+const FULL_WEEK_ONLY = has(COLUMNS.fullWeek);
 
 export function toFilter({
   criteria,
@@ -121,26 +125,24 @@ export function toFilter({
   const filter: Filter = {
     tests: criteria.partWeek ? [] : [FULL_WEEK_ONLY],
     regions: [],
-    onlyIds: criteria.keywords ? context.keywordMatches : undefined,
-    exceptIds: context.exceptIds,
+    onlyAmong: criteria.keywords ? context.keywordMatches : undefined,
+    except: context.except,
   };
   for (const name of listSetCriteria(criteria)) {
     const rule = RULES[name] as Rule<unknown> | 'read elsewhere';
     if (rule === 'read elsewhere') continue;
     for (const condition of rule(criteria[name], { criteria, context })) {
-      if (Array.isArray(condition)) filter.tests.push(condition);
+      if ('keepPassing' in condition) filter.tests.push(condition);
       else filter.regions.push(condition);
     }
   }
+  filter.tests.sort((a, b) => a.cost - b.cost);
   return filter;
 }
 
 export function onlyPublishedAfter(filter: Filter, time: Date): Filter {
   return {
     ...filter,
-    tests: [
-      between(COLUMNS.publishedAt, { min: time.getTime() + 1 }),
-      ...filter.tests,
-    ],
+    tests: [atLeast(COLUMNS.publishedAt, time.getTime() + 1), ...filter.tests],
   };
 }

@@ -40,15 +40,15 @@ export class LiveAdsService implements OnApplicationBootstrap {
   }
 
   private async readChanges(wanted: number): Promise<void> {
-    for (let changes = await readAfter(this.position); changes.length > 0;) {
+    let changes = await readAfter(this.position);
+    while (changes.length === CHANGES_AT_A_TIME) {
       // The database gets on with the next page while this one is applied.
-      const next =
-        changes.length === CHANGES_AT_A_TIME ? readAfter(changes.at(-1)!) : [];
       [changes] = await Promise.all([
-        next,
+        readAfter(changes.at(-1)!),
         setImmediate(changes).then((page) => this.apply(page)),
       ]);
     }
+    this.apply(changes);
     this.changeNumber = Math.max(wanted, this.position.changeNumber);
   }
 

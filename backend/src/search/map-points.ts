@@ -1,46 +1,80 @@
 import {
+  type Bbox,
   getCriteriaBounds,
   type MapPoint,
   type MapQuery,
   type MapResults,
 } from '@flatshare/contract';
-import { chooseMapGrid, MAX_MAP_POINTS } from './map-grid.ts';
-import type { AdBlock, IndexedAd } from './read-model/ad-block.ts';
+import { chooseMapGrid, type MapGrid, MAX_MAP_POINTS } from './map-grid.ts';
 import type { AdIndex, Filter } from './read-model/ad-index.ts';
+import type { Matches } from './read-model/matches.ts';
 import { boxRegion } from './read-model/regions.ts';
 
-type Cell = {
-  count: number;
-  latSum: number;
-  lngSum: number;
-  rentPcm: number;
-  first: IndexedAd;
-};
+type Cells = Record<
+  'counts' | 'latSums' | 'lngSums' | 'lowestRents' | 'lastRows',
+  Float64Array
+>;
 
-function toAdPoint({ id, block, slot }: IndexedAd): MapPoint {
+function toAdPoint(index: AdIndex, row: number): MapPoint {
+  const { lat, lng, rentPcm } = index.table;
   return {
-    lat: block.lat.values[slot]!,
-    lng: block.lng.values[slot]!,
+    lat: lat[row]!,
+    lng: lng[row]!,
     count: 1,
-    rentPcm: block.rentPcm.values[slot]!,
-    id,
+    rentPcm: rentPcm[row]!,
+    id: index.idAt(row),
   };
 }
 
-function toCellPoint({
-  count,
-  latSum,
-  lngSum,
-  rentPcm,
-  first,
-}: Cell): MapPoint {
-  if (count === 1) return toAdPoint(first);
-  return {
-    lat: Math.round((latSum / count) * 1e5) / 1e5,
-    lng: Math.round((lngSum / count) * 1e5) / 1e5,
-    count,
-    rentPcm,
-  };
+function sumByCell(matches: Matches, grid: MapGrid): Cells {
+  const { cellWidth, cellHeight, firstColumn, firstRow, columns, rows } = grid;
+  const { lat, lng, rentPcm } = matches.table;
+  const counts = new Float64Array(columns * rows);
+  const latSums = counts.slice();
+  const lngSums = counts.slice();
+  const lastRows = counts.slice();
+  const lowestRents = counts.slice().fill(Infinity);
+
+  function addToCell(row: number, weight: number): number {
+    const cell =
+      (Math.floor(lat[row]! / cellHeight) - firstRow) * columns +
+      Math.floor(lng[row]! / cellWidth) -
+      firstColumn;
+    counts[cell]! += weight;
+    latSums[cell]! += lat[row]! * weight;
+    lngSums[cell]! += lng[row]! * weight;
+    lastRows[cell] = row;
+    return cell;
+  }
+
+  const box: Bbox = [NaN, NaN, NaN, NaN];
+  for (const block of matches.blocks) {
+    const found = matches.rowsIn(block);
+    const [west, south, east, north] = matches.table.readBounds(block, box);
+    // A block smaller than a cell joins one cell whole, where one of its matches stands.
+    const isSmall = north - south < cellHeight && east - west < cellWidth;
+    const sharedCell = isSmall ? addToCell(found[0]!, found.length) : -1;
+    for (const row of found) {
+      const cell = isSmall ? sharedCell : addToCell(row, 1);
+      if (rentPcm[row]! < lowestRents[cell]!) lowestRents[cell] = rentPcm[row]!;
+    }
+  }
+  return { counts, latSums, lngSums, lowestRents, lastRows };
+}
+
+function toCellPoints(index: AdIndex, cells: Cells): MapPoint[] {
+  const points: MapPoint[] = [];
+  cells.counts.forEach((count, cell) => {
+    if (count === 1) points.push(toAdPoint(index, cells.lastRows[cell]!));
+    if (count > 1)
+      points.push({
+        lat: Math.round((cells.latSums[cell]! / count) * 1e5) / 1e5,
+        lng: Math.round((cells.lngSums[cell]! / count) * 1e5) / 1e5,
+        count,
+        rentPcm: cells.lowestRents[cell]!,
+      });
+  });
+  return points;
 }
 
 /** Every ad in view when there are few, and otherwise one weighted point for each cell of a grid. */
@@ -53,60 +87,21 @@ export function findMapPoints({
   filter: Filter;
   query: MapQuery;
 }): MapResults {
-  const { cellWidth, cellHeight, firstColumn, firstRow, columns, rows } =
-    chooseMapGrid(query.view ?? getCriteriaBounds(query));
-  const cells = new Array<Cell | undefined>(columns * rows).fill(undefined);
-  const singles: IndexedAd[] = [];
-  let seen = 0;
-
-  function addToCell(block: AdBlock, slot: number, weight: number): Cell {
-    const lat = block.lat.values[slot]!;
-    const lng = block.lng.values[slot]!;
-    const place =
-      (Math.floor(lat / cellHeight) - firstRow) * columns +
-      Math.floor(lng / cellWidth) -
-      firstColumn;
-    const cell = (cells[place] ??= {
-      count: 0,
-      latSum: 0,
-      lngSum: 0,
-      rentPcm: block.rentPcm.values[slot]!,
-      first: block.ads[slot]!,
-    });
-    cell.count += weight;
-    cell.latSum += lat * weight;
-    cell.lngSum += lng * weight;
-    return cell;
-  }
-
-  const inView = query.view
-    ? { ...filter, regions: [...filter.regions, boxRegion(query.view)] }
-    : filter;
-  index.scan(inView, (block, matches, count) => {
-    seen += count;
-    if (seen <= MAX_MAP_POINTS)
-      for (const slot of matches.list()) singles.push(block.ads[slot]!);
-
-    // A block smaller than a cell joins one cell whole, where one of its matches stands.
-    const isSmall =
-      block.lat.max - block.lat.min < cellHeight &&
-      block.lng.max - block.lng.min < cellWidth;
-    const sharedCell = isSmall
-      ? addToCell(block, matches.list(1)[0]!, count)
-      : undefined;
-    if (sharedCell && sharedCell.rentPcm <= block.rentPcm.min) return;
-    const rents = block.rentPcm.values;
-    for (const slot of matches.list()) {
-      const cell = sharedCell ?? addToCell(block, slot, 1);
-      if (rents[slot]! < cell.rentPcm) cell.rentPcm = rents[slot]!;
-    }
-  });
-
+  const { view } = query;
+  const total = view && index.search(filter).total;
+  const inView = index.search(
+    view
+      ? { ...filter, regions: [...filter.regions, boxRegion(view)] }
+      : filter,
+  );
   return {
-    total: query.view ? index.scan(filter) : seen,
+    total: total ?? inView.total,
     points:
-      seen <= MAX_MAP_POINTS
-        ? singles.map(toAdPoint)
-        : cells.filter((cell) => cell !== undefined).map(toCellPoint),
+      inView.total <= MAX_MAP_POINTS
+        ? inView.listRows().map((row) => toAdPoint(index, row))
+        : toCellPoints(
+            index,
+            sumByCell(inView, chooseMapGrid(view ?? getCriteriaBounds(query))),
+          ),
   };
 }

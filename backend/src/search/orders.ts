@@ -4,96 +4,123 @@ import {
   type Point,
   type Sort,
 } from '@flatshare/contract';
-import type { AdBlock } from './read-model/ad-block.ts';
-import { between, type ColumnTest } from './read-model/column-test.ts';
-import { COLUMNS } from './read-model/columns.ts';
+import type { AdIndex } from './read-model/ad-index.ts';
+import { type AdTable, BLOCK_CAPACITY } from './read-model/ad-table.ts';
+import type { Matches } from './read-model/matches.ts';
+import type { FixedKey } from './read-model/ranking.ts';
 import { milesToBox } from './read-model/regions.ts';
+
+/** Takes the best ads that it is offered. */
+export type Shortlist = {
+  /** No ad with a higher key is wanted. */
+  readonly worstKey: number;
+  offer: (row: number, key: number) => void;
+};
 
 /** Ads come in rising order of their key, and then of their id. */
 export type Order = {
-  keyOf: (block: AdBlock, slot: number) => number;
-  /** No ad in the block that is still to be shown has a lower key. */
-  lowestKeyIn: (block: AdBlock) => number;
-  /** A quick test that every ad with this key or a lower one passes. */
-  toShortlistTest?: (key: number) => ColumnTest;
+  /** No ad in the block has a lower key. */
+  findLowestKey: (block: number) => number;
+  offerBest: (matches: Matches, block: number, shortlist: Shortlist) => void;
 };
+
+/** `floorOf` is never above the key, so a walk in its order can stop early. */
+function rankedOrder({
+  index,
+  floorOf,
+  keyOf = floorOf,
+}: {
+  index: AdIndex;
+  floorOf: FixedKey;
+  keyOf?: FixedKey;
+}): Order {
+  const { table } = index;
+  const ranking = index.rankBy(floorOf);
+  return {
+    findLowestKey: (block) => ranking.findLowestKey(block),
+    offerBest(matches, block, shortlist) {
+      const { slots } = ranking;
+      const first = block * BLOCK_CAPACITY;
+      const end = first + table.sizes[block]!;
+      for (let place = first; place < end; place++) {
+        const row = first + slots[place]!;
+        if (!matches.has(row)) continue;
+        if (floorOf(table, row) > shortlist.worstKey) return;
+        shortlist.offer(row, keyOf(table, row));
+      }
+    },
+  };
+}
 
 /** The boosts that ran at the first page. Later pages keep to them, so that no ad changes place. */
 export type BoostWindow = { endsAfter: number; endsBy: number };
 
 const BOOST_LEAD = 2 ** 44;
 
-function newestFirst({
-  boosts,
-  afterKey,
-}: {
-  boosts: BoostWindow;
-  afterKey: number;
-}): Order {
-  const areBoostsShown = afterKey > -BOOST_LEAD;
-  return {
-    keyOf(block, slot) {
-      const until = block.boostedUntil.values[slot]!;
-      const lead =
-        until > boosts.endsAfter && until <= boosts.endsBy ? BOOST_LEAD : 0;
-      return -block.publishedAt.values[slot]! - lead;
-    },
-    lowestKeyIn: (block) =>
-      areBoostsShown || block.boostedUntil.max <= boosts.endsAfter
-        ? -block.publishedAt.max
-        : -block.publishedAtIfBoosted.max - BOOST_LEAD,
+function toNewestKey({ endsAfter, endsBy }: BoostWindow): FixedKey {
+  return ({ boostedUntil, publishedAt }, row) => {
+    const until = boostedUntil[row]!;
+    const lead = until > endsAfter && until <= endsBy ? BOOST_LEAD : 0;
+    return -publishedAt[row]! - lead;
   };
 }
+
+const NEWEST_WITH_EVERY_BOOST = toNewestKey({ endsAfter: 0, endsBy: Infinity });
 
 const RENT_WEIGHT = 2 ** 32;
 
 /** Among equal rents the newest comes first. */
-function byRent(direction: 1 | -1): Order {
-  function toKey(rentPcm: number, publishedAt: number): number {
-    return direction * rentPcm * RENT_WEIGHT - Math.floor(publishedAt / 1000);
-  }
-  return {
-    keyOf: (block, slot) =>
-      toKey(block.rentPcm.values[slot]!, block.publishedAt.values[slot]!),
-    lowestKeyIn: ({ rentPcm, publishedAt }) =>
-      toKey(direction === 1 ? rentPcm.min : rentPcm.max, publishedAt.max),
-    toShortlistTest(key) {
-      const rentPcm = Math.abs(Math.ceil(key / RENT_WEIGHT));
-      return between(
-        COLUMNS.rentPcm,
-        direction === 1 ? { max: rentPcm } : { min: rentPcm },
-      );
-    },
-  };
+function toRentKey(direction: 1 | -1): FixedKey {
+  return ({ rentPcm, publishedAt }, row) =>
+    direction * rentPcm[row]! * RENT_WEIGHT -
+    Math.floor(publishedAt[row]! / 1000);
 }
+
+const CHEAPEST = toRentKey(1);
+const DEAREST = toRentKey(-1);
 
 // A degree of longitude shrinks northwards, so a box's nearest point is only nearly the one level with us.
 const NEAREST_POINT_SLACK = 0.9;
 
-function nearestFirst(from: Point): Order {
+function nearestFirst({ table, from }: { table: AdTable; from: Point }): Order {
   return {
-    keyOf: ({ lat, lng }, slot) =>
-      milesBetween(from, { lat: lat.values[slot]!, lng: lng.values[slot]! }),
-    lowestKeyIn: ({ lat, lng }) =>
-      milesToBox(from, [lng.min, lat.min, lng.max, lat.max]) *
+    findLowestKey: (block) =>
+      milesToBox(from, table.readBounds(block, [NaN, NaN, NaN, NaN])) *
       NEAREST_POINT_SLACK,
+    offerBest(matches, block, shortlist) {
+      const { lat, lng } = table;
+      for (const row of matches.rowsIn(block))
+        shortlist.offer(
+          row,
+          milesBetween(from, { lat: lat[row]!, lng: lng[row]! }),
+        );
+    },
   };
 }
 
 export function toOrder({
+  index,
   query: { sort, from = [0, 0] },
   boosts,
-  afterKey,
 }: {
+  index: AdIndex;
   query: Pick<ListQuery, 'sort' | 'from'>;
   boosts: BoostWindow;
-  afterKey: number;
 }): Order {
   const orders: Record<Sort, () => Order> = {
-    newest: () => newestFirst({ boosts, afterKey }),
-    price_asc: () => byRent(1),
-    price_desc: () => byRent(-1),
-    distance: () => nearestFirst({ lng: from[0], lat: from[1] }),
+    newest: () =>
+      rankedOrder({
+        index,
+        floorOf: NEWEST_WITH_EVERY_BOOST,
+        keyOf: toNewestKey(boosts),
+      }),
+    price_asc: () => rankedOrder({ index, floorOf: CHEAPEST }),
+    price_desc: () => rankedOrder({ index, floorOf: DEAREST }),
+    distance: () =>
+      nearestFirst({
+        table: index.table,
+        from: { lng: from[0], lat: from[1] },
+      }),
   };
   return orders[sort]();
 }

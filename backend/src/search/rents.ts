@@ -8,17 +8,10 @@ import {
 } from '@flatshare/contract';
 import { type SearchContext, toFilter } from './criteria-filter.ts';
 import type { AdIndex } from './read-model/ad-index.ts';
+import { AdList } from './read-model/ad-list.ts';
+import type { Matches } from './read-model/matches.ts';
 
 type Search = { index: AdIndex; criteria: Criteria; context: SearchContext };
-
-function visitRents(
-  { index, criteria, context }: Search,
-  visit: (rentPcm: number) => void,
-): number {
-  return index.scan(toFilter({ criteria, context }), (block, matches) => {
-    for (const slot of matches.list()) visit(block.rentPcm.values[slot]!);
-  });
-}
 
 const BAR_COUNT = 40;
 const FINEST_STEP = 25_00;
@@ -26,17 +19,27 @@ const STEPS = [FINEST_STEP, 50_00, 100_00];
 const COARSEST_STEP = MAX_RENT_PCM / BAR_COUNT;
 const SHARE_BEFORE_LAST_BAR = 0.95;
 
-export function summarise(search: Search): SearchSummary {
-  const fineCounts = new Uint32Array(MAX_RENT_PCM / FINEST_STEP + 1);
-  const atAnyRent = {
-    ...search,
-    criteria: { ...search.criteria, rentMin: undefined, rentMax: undefined },
-  };
-  const counted = visitRents(
-    atAnyRent,
-    (rentPcm) =>
-      fineCounts[Math.floor(Math.min(rentPcm, MAX_RENT_PCM) / FINEST_STEP)]!++,
+function countByRent(matches: Matches): Uint32Array {
+  const counts = new Uint32Array(MAX_RENT_PCM / FINEST_STEP + 1);
+  const { rentPcm } = matches.table;
+  for (const block of matches.blocks) {
+    for (const row of matches.rowsIn(block))
+      counts[
+        Math.floor(Math.min(rentPcm[row]!, MAX_RENT_PCM) / FINEST_STEP)
+      ]!++;
+  }
+  return counts;
+}
+
+export function summarise({ index, criteria, context }: Search): SearchSummary {
+  const atAnyRent = index.search(
+    toFilter({
+      criteria: { ...criteria, rentMin: undefined, rentMax: undefined },
+      context,
+    }),
   );
+  const counted = atAnyRent.total;
+  const fineCounts = countByRent(atAnyRent);
 
   function toHistogram(stepPence: number): SearchSummary['histogram'] {
     const counts = new Array<number>(BAR_COUNT).fill(0);
@@ -52,7 +55,7 @@ export function summarise(search: Search): SearchSummary {
     ({ counts }) => counted - counts.at(-1)! >= counted * SHARE_BEFORE_LAST_BAR,
   );
   return {
-    total: search.index.scan(toFilter(search)),
+    total: index.search(toFilter({ criteria, context })).total,
     histogram: histogram ?? toHistogram(COARSEST_STEP),
   };
 }
@@ -87,23 +90,23 @@ export function findRentGuide({
   const context = {
     now,
     isPremium: false,
-    exceptIds: exceptAdId ? [exceptAdId] : [],
+    except: new AdList(index, exceptAdId ? [exceptAdId] : []),
   };
 
   for (const radiusMiles of GUIDE_RADII_MILES) {
-    const rents: number[] = [];
     const criteria = {
       ...similar,
       areas: [{ label: '', bbox: pointToBbox(query), radiusMiles }],
     };
-    const count = visitRents({ index, criteria, context }, (rentPcm) =>
-      rents.push(rentPcm),
-    );
-    if (count < FEWEST_ADS_FOR_GUIDE) continue;
-    const sorted = Float64Array.from(rents).sort();
+    const matches = index.search(toFilter({ criteria, context }));
+    if (matches.total < FEWEST_ADS_FOR_GUIDE) continue;
+    const sorted = Float64Array.from(
+      matches.listRows(),
+      (row) => index.table.rentPcm[row]!,
+    ).sort();
     return {
       guide: {
-        count,
+        count: matches.total,
         radiusMiles,
         lowerQuartilePcm: findQuantile(sorted, 0.25),
         medianPcm: findQuantile(sorted, 0.5),

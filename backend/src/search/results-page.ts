@@ -4,20 +4,53 @@ import {
   PAGE_SIZE,
   sortSchema,
 } from '@flatshare/contract';
+import FlatQueue from 'flatqueue';
 import { z } from 'zod';
 import { readCursor, writeCursor } from '../cursor.ts';
-import { toOrder } from './orders.ts';
-import type { IndexedAd } from './read-model/ad-block.ts';
+import { type Shortlist, toOrder } from './orders.ts';
 import type { AdIndex, Filter } from './read-model/ad-index.ts';
-import { applyColumnTest, type ColumnTest } from './read-model/column-test.ts';
 
 export type IndexedPage = {
   total: number;
-  ads: IndexedAd[];
+  /** Good until the index next changes. */
+  rows: number[];
   nextCursor: string | null;
 };
 
-type Ranked = { key: number; ad: IndexedAd };
+type Position = { key: number; id: string };
+
+/** The first ads after a position: one more than a page, to learn whether another follows. */
+class PageShortlist implements Shortlist {
+  readonly rows: number[] = [];
+  readonly keys: number[] = [];
+  worstKey = Infinity;
+
+  constructor(
+    private readonly index: AdIndex,
+    private readonly after: Position,
+  ) {}
+
+  offer(row: number, key: number): void {
+    const { index, after, rows, keys } = this;
+    if (key > this.worstKey || key < after.key) return;
+    if (key === after.key && index.idAt(row) <= after.id) return;
+    let place = rows.length;
+    for (; place > 0; place--) {
+      const [otherRow, otherKey] = [rows[place - 1]!, keys[place - 1]!];
+      if (otherKey < key) break;
+      if (otherKey === key && index.idAt(otherRow) < index.idAt(row)) break;
+      rows[place] = otherRow;
+      keys[place] = otherKey;
+    }
+    rows[place] = row;
+    keys[place] = key;
+    if (rows.length > PAGE_SIZE + 1) {
+      rows.pop();
+      keys.pop();
+    }
+    if (rows.length > PAGE_SIZE) this.worstKey = keys[PAGE_SIZE]!;
+  }
+}
 
 const CURSOR_SCHEMAS = Object.fromEntries(
   sortSchema.options.map((sort) => [
@@ -46,39 +79,42 @@ export function findPage({
         now.getTime(),
         index.latestBoostEnd,
       ] as const);
-  const order = toOrder({ query, boosts: { endsAfter, endsBy }, afterKey });
+  const order = toOrder({ index, query, boosts: { endsAfter, endsBy } });
+  const matches = index.search(filter);
+  const shortlist = new PageShortlist(index, { key: afterKey, id: afterId });
 
-  // One more than a page, to learn whether another follows.
-  const best: Ranked[] = [];
-  let worstKey = Infinity;
-  let shortlistTest: ColumnTest | undefined;
-  const total = index.scan(filter, (block, matches) => {
-    if (order.lowestKeyIn(block) > worstKey) return;
-    if (shortlistTest) applyColumnTest(shortlistTest, block, matches);
-    const worstBefore = worstKey;
-    for (const slot of matches.list()) {
-      const key = order.keyOf(block, slot);
-      if (key > worstKey || key < afterKey) continue;
-      const ad = block.ads[slot]!;
-      if (key === afterKey && ad.id <= afterId) continue;
-      const before = best.findLastIndex(
-        (other) =>
-          other.key < key || (other.key === key && other.ad.id < ad.id),
-      );
-      best.splice(before + 1, 0, { key, ad });
-      if (best.length > PAGE_SIZE + 1) best.pop();
-      worstKey = best[PAGE_SIZE]?.key ?? Infinity;
-    }
-    if (worstKey < worstBefore)
-      shortlistTest = order.toShortlistTest?.(worstKey);
-  });
+  const blocks = new FlatQueue<number>();
+  for (const block of matches.blocks)
+    blocks.push(block, order.findLowestKey(block));
+  while (blocks.length > 0 && blocks.peekValue()! <= shortlist.worstKey)
+    order.offerBest(matches, blocks.pop()!, shortlist);
 
-  const last = best.length > PAGE_SIZE ? best[PAGE_SIZE - 1] : undefined;
+  const { rows, keys } = shortlist;
+  const last = PAGE_SIZE - 1;
   return {
-    total,
-    ads: best.slice(0, PAGE_SIZE).map(({ ad }) => ad),
-    nextCursor: last
-      ? writeCursor([query.sort, last.key, last.ad.id, endsAfter, endsBy])
-      : null,
+    total: matches.total,
+    rows: rows.slice(0, PAGE_SIZE),
+    nextCursor:
+      rows.length > PAGE_SIZE
+        ? writeCursor([
+            query.sort,
+            keys[last]!,
+            index.idAt(rows[last]!),
+            endsAfter,
+            endsBy,
+          ])
+        : null,
   };
+}
+
+/** A `ResultsPage` as JSON, from cards that are JSON already. One join copies them only once. */
+export function writePage({
+  total,
+  cards,
+  nextCursor,
+}: Omit<IndexedPage, 'rows'> & { cards: string[] }): string {
+  const parts = [`{"total":${total},"ads":[`];
+  for (const card of cards) parts.push(parts.length > 1 ? ',' : '', card);
+  parts.push(`],"nextCursor":${JSON.stringify(nextCursor)}}`);
+  return parts.join('');
 }

@@ -20,7 +20,12 @@ import {
   Post,
 } from '@nestjs/common';
 import { ApiError, notFound, notSignedIn } from '../api-error.ts';
-import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
+import {
+  CurrentSearcher,
+  CurrentViewer,
+  type Searcher,
+  type Viewer,
+} from '../auth/viewer.ts';
 import { Clock } from '../clock.ts';
 import {
   dbCountSavedSearches,
@@ -46,7 +51,7 @@ export class SavedSearchesController {
 
   @Get()
   @Replies({ schema: savedSearchesSchema })
-  async list(@CurrentViewer() viewer: Viewer): Promise<SavedSearches> {
+  async list(@CurrentSearcher() viewer: Searcher): Promise<SavedSearches> {
     const rows = await dbGetSavedSearches(viewer.id);
     return { searches: await this.search.withNewCounts({ viewer, rows }) };
   }
@@ -54,7 +59,7 @@ export class SavedSearchesController {
   @Post()
   @Replies({ status: 201, schema: savedSearchSchema })
   async save(
-    @CurrentViewer() viewer: Viewer,
+    @CurrentSearcher() viewer: Searcher,
     @Body({ schema: newSavedSearchSchema }) search: NewSavedSearch,
   ): Promise<SavedSearch> {
     const userId = viewer.id;
@@ -80,7 +85,7 @@ export class SavedSearchesController {
   @Patch(':id')
   @Replies({ schema: savedSearchSchema })
   async edit(
-    @CurrentViewer() viewer: Viewer,
+    @CurrentSearcher() viewer: Searcher,
     @Param({ schema: idParamsSchema }) { id }: { id: string },
     @Body({ schema: savedSearchEditSchema })
     { notify, looked }: SavedSearchEdit,
@@ -112,7 +117,7 @@ export class SavedSearchesController {
     viewer,
     row,
   }: {
-    viewer: Viewer;
+    viewer: Searcher;
     row: SavedSearchRow;
   }): Promise<SavedSearch> {
     const [search] = await this.search.withNewCounts({ viewer, rows: [row] });

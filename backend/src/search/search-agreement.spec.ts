@@ -19,7 +19,7 @@ import {
 import { isInPlace, searchSlowly } from '../testing/search-oracle.ts';
 import { startTestApp, type TestApp } from '../testing/test-app.ts';
 import { MAX_MAP_POINTS } from './map-grid.ts';
-import { BLOCK_CAPACITY } from './read-model/selection.ts';
+import { BLOCK_CAPACITY } from './read-model/ad-table.ts';
 
 const SEED = 20270111;
 const PAGES_CHECKED = 3;

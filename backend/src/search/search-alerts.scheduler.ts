@@ -23,7 +23,9 @@ import {
 import { onlyPublishedAfter, toFilter } from './criteria-filter.ts';
 import { LiveAdsService } from './live-ads.service.ts';
 import { AdIndex } from './read-model/ad-index.ts';
-import { between } from './read-model/column-test.ts';
+import { AdList } from './read-model/ad-list.ts';
+import { AdSet } from './read-model/ad-set.ts';
+import { atLeast, atMost } from './read-model/column-test.ts';
 import { COLUMNS } from './read-model/columns.ts';
 
 /** An ad's time of publication is taken before its transaction commits. This lets it land. */
@@ -86,16 +88,15 @@ export class SearchAlertsScheduler {
       index: new AdIndex(),
       exceptIdsByUser: new Map(),
     };
-    const isNew = between(COLUMNS.publishedAt, {
-      min: after.getTime() + 1,
-      max: until.getTime(),
-    });
-    this.liveAds.index.scan(
-      { tests: [isNew], regions: [], exceptIds: [] },
-      (block, matches) => {
-        for (const slot of matches.list()) newAds.ids.push(block.ads[slot]!.id);
-      },
-    );
+    const isNew = [
+      atLeast(COLUMNS.publishedAt, after.getTime() + 1),
+      atMost(COLUMNS.publishedAt, until.getTime()),
+    ];
+    const { index } = this.liveAds;
+    newAds.ids = index
+      .search({ tests: isNew, regions: [] })
+      .listRows()
+      .map((row) => index.idAt(row));
 
     for (const { ad, exceptUserIds } of await dbGetAdsToAnnounce(newAds.ids)) {
       newAds.index.put(ad);
@@ -130,11 +131,16 @@ export class SearchAlertsScheduler {
           now,
           // A new ad is always in early access, so "can contact now" would otherwise never alert.
           isPremium: true,
-          exceptIds: newAds.exceptIdsByUser.get(userId) ?? [],
-          keywordMatches:
-            keywordMatches.get(criteria.keywords ?? '') ?? new Set<string>(),
+          except: new AdList(
+            newAds.index,
+            newAds.exceptIdsByUser.get(userId) ?? [],
+          ),
+          keywordMatches: new AdSet(
+            newAds.index,
+            keywordMatches.get(criteria.keywords ?? '') ?? [],
+          ),
         };
-        const count = newAds.index.scan(
+        const { total: count } = newAds.index.search(
           onlyPublishedAfter(toFilter({ criteria, context }), lastLookedAt),
         );
         return count > 0

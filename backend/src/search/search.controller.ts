@@ -18,7 +18,8 @@ import {
   searchSummarySchema,
 } from '@flatshare/contract';
 import { Controller, Get, Header, Query } from '@nestjs/common';
-import { CurrentViewer, type Viewer } from '../auth/viewer.ts';
+import { z } from 'zod';
+import { CurrentSearcher, type Searcher } from '../auth/viewer.ts';
 import { Replies } from '../http/replies.ts';
 import { SearchService } from './search.service.ts';
 
@@ -30,8 +31,8 @@ export class SearchController {
   @Header('content-type', 'application/json; charset=utf-8')
   @Replies({ schema: resultsPageSchema })
   list(
-    @CurrentViewer() viewer: Viewer,
-    @Query({ schema: listQuerySchema }) query: ListQuery,
+    @CurrentSearcher() viewer: Searcher,
+    @Query({ schema: z.compile(listQuerySchema) }) query: ListQuery,
   ): Promise<string> {
     return this.search.listAsJson({ viewer, query });
   }
@@ -39,8 +40,8 @@ export class SearchController {
   @Get('ads/map')
   @Replies({ schema: mapResultsSchema })
   map(
-    @CurrentViewer() viewer: Viewer,
-    @Query({ schema: mapQuerySchema }) query: MapQuery,
+    @CurrentSearcher() viewer: Searcher,
+    @Query({ schema: z.compile(mapQuerySchema) }) query: MapQuery,
   ): Promise<MapResults> {
     return this.search.map({ viewer, query });
   }
@@ -48,7 +49,7 @@ export class SearchController {
   @Get('ads/summary')
   @Replies({ schema: searchSummarySchema })
   summary(
-    @CurrentViewer() viewer: Viewer,
+    @CurrentSearcher() viewer: Searcher,
     @Query({ schema: criteriaSchema }) query: Criteria,
   ): Promise<SearchSummary> {
     return this.search.summary({ viewer, query });
@@ -57,7 +58,7 @@ export class SearchController {
   @Get('ads/alternatives')
   @Replies({ schema: alternativesSchema })
   alternatives(
-    @CurrentViewer() viewer: Viewer,
+    @CurrentSearcher() viewer: Searcher,
     @Query({ schema: criteriaSchema }) query: Criteria,
   ): Promise<Alternatives> {
     return this.search.alternatives({ viewer, query });

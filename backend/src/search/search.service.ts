@@ -10,9 +10,9 @@ import type {
   SearchSummary,
 } from '@flatshare/contract';
 import { Injectable } from '@nestjs/common';
-import type { Viewer } from '../auth/viewer.ts';
+import type { Searcher } from '../auth/viewer.ts';
 import { Clock } from '../clock.ts';
-import { dbGetChangeNumber, dbGetViewerState } from '../db/functions/search.ts';
+import { dbGetChangeNumber } from '../db/functions/search.ts';
 import type { SavedSearchRow } from '../db/schema/search.ts';
 import { findAlternatives } from './alternatives.ts';
 import { CardCacheService } from './card-cache.service.ts';
@@ -26,9 +26,10 @@ import { LiveAdsService } from './live-ads.service.ts';
 import { findMapPoints } from './map-points.ts';
 import type { AdIndex } from './read-model/ad-index.ts';
 import { findRentGuide, summarise } from './rents.ts';
-import { findPage } from './results-page.ts';
+import { findPage, writePage } from './results-page.ts';
+import { UnwantedAdsService } from './unwanted-ads.service.ts';
 
-type Asked<Query> = { viewer: Viewer; query: Query };
+type Asked<Query> = { viewer: Searcher; query: Query };
 
 @Injectable()
 export class SearchService {
@@ -38,6 +39,7 @@ export class SearchService {
     private readonly clock: Clock,
     private readonly liveAds: LiveAdsService,
     private readonly keywordMatches: KeywordMatchesService,
+    private readonly unwantedAds: UnwantedAdsService,
     private readonly cardCache: CardCacheService,
   ) {
     this.index = liveAds.index;
@@ -47,14 +49,18 @@ export class SearchService {
   async listAsJson({ viewer, query }: Asked<ListQuery>): Promise<string> {
     const context = await this.prepare({ viewer, query });
     const filter = toFilter({ criteria: query, context });
-    const { total, ads, nextCursor } = findPage({
+    const { total, rows, nextCursor } = findPage({
       index: this.index,
       filter,
       query,
       now: context.now,
     });
-    const cards = await this.cardCache.find(ads);
-    return `{"total":${total},"ads":[${cards.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+    const cards = await this.cardCache.find({
+      ads: rows,
+      keyOf: (row) => this.index.table.edition[row]!,
+      idOf: (row) => this.index.idAt(row),
+    });
+    return writePage({ total, cards, nextCursor });
   }
 
   async map({ viewer, query }: Asked<MapQuery>): Promise<MapResults> {
@@ -77,7 +83,7 @@ export class SearchService {
   }: Asked<Criteria>): Promise<Alternatives> {
     const context = await this.prepare({ viewer, query });
     const count = (criteria: Criteria): number =>
-      this.index.scan(toFilter({ criteria, context }));
+      this.index.search(toFilter({ criteria, context })).total;
     return { alternatives: findAlternatives({ criteria: query, count }) };
   }
 
@@ -90,7 +96,7 @@ export class SearchService {
     viewer,
     rows,
   }: {
-    viewer: Viewer;
+    viewer: Searcher;
     rows: SavedSearchRow[];
   }): Promise<SavedSearch[]> {
     const shared = await this.prepare({ viewer, query: {} });
@@ -100,7 +106,7 @@ export class SearchService {
         context: shared,
         criteria,
       });
-      const newCount = this.index.scan(
+      const { total: newCount } = this.index.search(
         onlyPublishedAfter(toFilter({ criteria, context }), lastLookedAt),
       );
       searches.push({
@@ -119,12 +125,11 @@ export class SearchService {
     viewer,
     query,
   }: Asked<Criteria>): Promise<SearchContext> {
-    const { changeNumber, exceptIds } = await dbGetViewerState(viewer.id);
-    await this.liveAds.catchUp(changeNumber);
+    await this.liveAds.catchUp(viewer.changeNumber);
     const context = {
       now: this.clock.now(),
       isPremium: viewer.isPremium,
-      exceptIds,
+      except: this.unwantedAds.toList(viewer),
     };
     return this.addKeywordMatches({ context, criteria: query });
   }

@@ -1,7 +1,7 @@
 import { and, eq, or, sql } from 'drizzle-orm';
-import { getDb, prepareOnce } from '../index.ts';
+import { prepareOnce } from '../index.ts';
 import { type ProfileRow, profileTable } from '../schema/accounts.ts';
-import { adTable } from '../schema/ads.ts';
+import { adTable, adViewTable } from '../schema/ads.ts';
 import { IS_PUBLIC_AD } from './ad-cards.ts';
 import { type AdWithPhotos, adWithPhotosColumns } from './ads.ts';
 
@@ -56,13 +56,20 @@ export async function dbFindAdDetail(key: {
   return detail;
 }
 
+const viewQuery = prepareOnce((db) =>
+  db
+    .insert(adViewTable)
+    .select(
+      sql`select id, ${viewerId} from ad where id = ${sql.placeholder('id')} for key share`,
+    )
+    .onConflictDoNothing()
+    .prepare('record_ad_view'),
+);
+
 /** Counts each person once, and does nothing if the ad was deleted a moment ago. */
 export async function dbRecordAdView(view: {
   id: string;
   viewerId: string;
 }): Promise<void> {
-  await getDb().execute(sql`
-    insert into ad_view (ad_id, viewer_id)
-    select id, ${view.viewerId} from ad where id = ${view.id} for key share
-    on conflict do nothing`);
+  await viewQuery().execute(view);
 }

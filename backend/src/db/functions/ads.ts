@@ -6,36 +6,69 @@ import {
   gt,
   inArray,
   ne,
+  type Placeholder,
   sql,
 } from 'drizzle-orm';
-import { getDb } from '../index.ts';
-import { type AdRow, adTable, type NewAdRow } from '../schema/ads.ts';
+import { getDb, prepareOnce } from '../index.ts';
+import {
+  type AdPhotoRow,
+  type AdRow,
+  adTable,
+  type NewAdRow,
+} from '../schema/ads.ts';
 import { adChangeTable } from '../schema/search.ts';
-import { PHOTO_SUMMARY, type PhotoSummary } from './ad-cards.ts';
+import { WEEKLY_RENT_AS_ENTERED } from './ad-cards.ts';
 
 export type OwnAdKey = { id: string; ownerId: string };
-export type AdWithPhotos = AdRow & { photos: PhotoSummary[] };
+type PhotoSummary = Pick<AdPhotoRow, 'id' | 'imageKey' | 'blurhash'>;
+export type AdWithPhotos = AdRow & {
+  rentPw: number | null;
+  photos: PhotoSummary[];
+};
 export type AdChanges = Partial<Omit<NewAdRow, 'id' | 'ownerId'>>;
 export type AdInterest = { views: number; saves: number; enquiries: number };
 
+const PHOTO_SUMMARY = sql`json_build_object('id', ad_photo.id, 'imageKey', ad_photo.image_key, 'blurhash', ad_photo.blurhash)`;
+
 export const adWithPhotosColumns = {
   ...getTableColumns(adTable),
+  rentPw: WEEKLY_RENT_AS_ENTERED,
   photos: sql<
     PhotoSummary[]
   >`(select coalesce(json_agg(${PHOTO_SUMMARY} order by ad_photo.position), '[]') from ad_photo where ad_photo.ad_id = ad.id)`,
 };
 
-function isOwnAd({ id, ownerId }: OwnAdKey) {
+function isOwnAd({
+  id,
+  ownerId,
+}: Record<keyof OwnAdKey, string | Placeholder>) {
   return and(eq(adTable.id, id), eq(adTable.ownerId, ownerId));
 }
+
+const ownAdQueries = prepareOnce((db) => {
+  const isIt = isOwnAd({
+    id: sql.placeholder('id'),
+    ownerId: sql.placeholder('ownerId'),
+  });
+  return {
+    find: db
+      .select(adWithPhotosColumns)
+      .from(adTable)
+      .where(isIt)
+      .prepare('own_ad'),
+    lock: db
+      .select({ id: adTable.id })
+      .from(adTable)
+      .where(isIt)
+      .for('no key update')
+      .prepare('lock_own_ad'),
+  };
+});
 
 export async function dbFindOwnAd(
   key: OwnAdKey,
 ): Promise<AdWithPhotos | undefined> {
-  const [ad] = await getDb()
-    .select(adWithPhotosColumns)
-    .from(adTable)
-    .where(isOwnAd(key));
+  const [ad] = await ownAdQueries().find.execute(key);
   return ad;
 }
 
@@ -43,11 +76,7 @@ export async function dbFindOwnAd(
 export async function dbLockOwnAd(
   key: OwnAdKey,
 ): Promise<AdWithPhotos | undefined> {
-  const [locked] = await getDb()
-    .select({ id: adTable.id })
-    .from(adTable)
-    .where(isOwnAd(key))
-    .for('no key update');
+  const [locked] = await ownAdQueries().lock.execute(key);
   // A statement that waited for a lock still sees the photos from before its wait, so read again.
   return locked && dbFindOwnAd(key);
 }
@@ -66,7 +95,7 @@ export async function dbCountOwnAds({
  */
 export async function dbInsertAd(
   values: NewAdRow & { id: string },
-): Promise<AdRow | undefined> {
+): Promise<AdWithPhotos | undefined> {
   if (await getDb().$count(adChangeTable, eq(adChangeTable.adId, values.id))) {
     return undefined;
   }
@@ -74,7 +103,7 @@ export async function dbInsertAd(
     .insert(adTable)
     .values(values)
     .onConflictDoNothing()
-    .returning();
+    .returning(adWithPhotosColumns);
   return ad;
 }
 
@@ -82,12 +111,9 @@ export async function dbUpdateOwnAd({
   changes,
   ...key
 }: OwnAdKey & { changes: AdChanges }): Promise<AdWithPhotos | undefined> {
-  const [ad] = await getDb()
-    .update(adTable)
-    .set(changes)
-    .where(isOwnAd(key))
-    .returning(adWithPhotosColumns);
-  return ad;
+  await getDb().update(adTable).set(changes).where(isOwnAd(key));
+  // A second trip costs less than building a statement that returns every column.
+  return dbFindOwnAd(key);
 }
 
 export async function dbDeleteOwnAd(key: OwnAdKey): Promise<void> {

@@ -1,5 +1,4 @@
 import { and, eq, gt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { batched } from '../batched.ts';
 import { getDb, onlyRow, prepareOnce } from '../index.ts';
 import { jsonRow } from '../json-row.ts';
 import {
@@ -75,33 +74,22 @@ function isAmong(column: SQLWrapper, ids: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
-const viewerStatesQuery = prepareOnce((db) =>
-  db
-    .select({
-      changeNumber: sql<number>`(select value::float8 from ${changeCounterTable})`,
-      exceptIds: sql<string | null>`(
-        select string_agg(id::text, ',') from (
-          select ad_id as id from ${adMarkTable} where user_id = viewer.id and mark = 'hidden'
-          union all select id from ${adTable} where owner_id = viewer.id and status = 'live'
-        ) as unwanted)`,
-    })
-    .from(
-      sql`unnest(${sql.placeholder('viewerIds')}::uuid[]) with ordinality as viewer(id, place)`,
-    )
-    .orderBy(sql`viewer.place`)
-    .prepare('search_viewer_states'),
-);
+/** What a search must learn from the database before it answers. */
+export type SearchState = {
+  changeNumber: number;
+  /** The viewer's hidden and own ads, joined by commas. */
+  unwantedIds: string;
+};
 
-/** How far the ads have changed, and the viewer's hidden and own ads, in one round trip. */
-export const dbGetViewerState = batched(
-  async (viewerIds: readonly string[]) => {
-    const rows = await viewerStatesQuery().execute({ viewerIds });
-    return rows.map(({ changeNumber, exceptIds }) => ({
-      changeNumber,
-      exceptIds: exceptIds?.split(',') ?? [],
-    }));
-  },
-);
+/** For a query that has the viewer's profile in it. */
+export const SEARCH_STATE_COLUMNS = {
+  changeNumber: sql<number>`(select value::float8 from ${changeCounterTable})`,
+  unwantedIds: sql<string>`(
+    select coalesce(string_agg(id::text, ','), '') from (
+      select ad_id as id from ${adMarkTable} where user_id = profile.id and mark = 'hidden'
+      union all select id from ${adTable} where owner_id = profile.id and status = 'live'
+    ) as unwanted)`,
+};
 
 export async function dbGetChangeNumber(): Promise<number> {
   return onlyRow(await getDb().select().from(changeCounterTable)).value;
@@ -191,7 +179,7 @@ export async function dbMatchKeywordsAmong({
 }: {
   searches: string[];
   ids: string[];
-}): Promise<Map<string, Set<string>>> {
+}): Promise<Map<string, string[]>> {
   const rows = await getDb()
     .select({
       keywords: sql<string>`keywords`,
@@ -203,5 +191,5 @@ export async function dbMatchKeywordsAmong({
     )
     .where(sql`document @@ query`)
     .groupBy(sql`keywords`);
-  return new Map(rows.map((row) => [row.keywords, new Set(row.ids)]));
+  return new Map(rows.map((row) => [row.keywords, row.ids]));
 }

@@ -1,4 +1,5 @@
-import { and, eq, gt, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, lte, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn, SelectedFields } from 'drizzle-orm/pg-core';
 import { batched } from '../batched.ts';
 import { getDb, onlyRow, prepareOnce } from '../index.ts';
 import {
@@ -6,6 +7,7 @@ import {
   sessionTable,
   signInCodeTable,
 } from '../schema/accounts.ts';
+import { SEARCH_STATE_COLUMNS, type SearchState } from './search.ts';
 
 /** A new code replaces the address's last one. */
 export async function dbStoreSignInCode(code: {
@@ -71,31 +73,56 @@ export async function dbInsertSession({
   ).id;
 }
 
-const sessionUsersQuery = prepareOnce((db) =>
-  db
-    .select({
-      sessionId: sessionTable.id,
-      id: profileTable.id,
-      premiumUntil: profileTable.premiumUntil,
-    })
-    .from(sessionTable)
-    .innerJoin(profileTable, eq(profileTable.id, sessionTable.userId))
-    .where(
-      and(
-        sql`${sessionTable.id} = any(${sql.placeholder('sessionIds')}::uuid[])`,
-        isNull(profileTable.deletionRequestedAt),
-      ),
-    )
-    .prepare('session_users'),
-);
+const SESSION_USER_COLUMNS = {
+  sessionId: sessionTable.id,
+  id: profileTable.id,
+  premiumUntil: profileTable.premiumUntil,
+};
 
-export const dbFindSessionUser = batched(
-  async (sessionIds: readonly string[]) => {
-    const users = await sessionUsersQuery().execute({ sessionIds });
+export type SessionUser = {
+  sessionId: string;
+  id: string;
+  premiumUntil: Date | null;
+};
+
+function createSessionLookup<User extends SessionUser>({
+  name,
+  columns,
+}: {
+  name: string;
+  columns: Record<keyof User, PgColumn | SQL>;
+}): (sessionId: string) => Promise<User | undefined> {
+  const query = prepareOnce((db) =>
+    db
+      .select<SelectedFields>(columns)
+      .from(sessionTable)
+      .innerJoin(profileTable, eq(profileTable.id, sessionTable.userId))
+      .where(
+        and(
+          sql`${sessionTable.id} = any(${sql.placeholder('sessionIds')}::uuid[])`,
+          isNull(profileTable.deletionRequestedAt),
+        ),
+      )
+      .prepare(name),
+  );
+  return batched(async (sessionIds: readonly string[]) => {
+    const users = (await query().execute({ sessionIds })) as User[];
     const usersBySession = new Map(users.map((user) => [user.sessionId, user]));
     return sessionIds.map((sessionId) => usersBySession.get(sessionId));
-  },
-);
+  });
+}
+
+export const dbFindSessionUser = createSessionLookup<SessionUser>({
+  name: 'session_users',
+  columns: SESSION_USER_COLUMNS,
+});
+
+export const dbFindSessionSearcher = createSessionLookup<
+  SessionUser & SearchState
+>({
+  name: 'session_searchers',
+  columns: { ...SESSION_USER_COLUMNS, ...SEARCH_STATE_COLUMNS },
+});
 
 export async function dbDeleteSession(sessionId: string): Promise<void> {
   await getDb().delete(sessionTable).where(eq(sessionTable.id, sessionId));

@@ -4,43 +4,25 @@ import {
   MILES_PER_DEGREE_OF_LATITUDE,
 } from '@flatshare/contract';
 import type { SearchableAd } from '../../db/functions/search.ts';
-import { AdBlock, type IndexedAd } from './ad-block.ts';
-import { applyColumnTest, type ColumnTest } from './column-test.ts';
-import type { Region } from './regions.ts';
-import { BLOCK_CAPACITY, Selection } from './selection.ts';
+import type { AdList } from './ad-list.ts';
+import type { AdSet } from './ad-set.ts';
+import { AdTable, BLOCK_CAPACITY } from './ad-table.ts';
+import type { ColumnTest } from './column-test.ts';
+import { Matches } from './matches.ts';
+import { type FixedKey, Ranking } from './ranking.ts';
+import { keepInside, type Region } from './regions.ts';
 
 /** An ad must pass every test and lie in every region. */
 export type Filter = {
   tests: ColumnTest[];
   regions: Region[];
-  onlyIds?: ReadonlySet<string>;
-  exceptIds: readonly string[];
+  onlyAmong?: AdSet;
+  except?: AdList;
 };
 
-/** Called for each block with a match. The selection is reused, so nothing may keep it. */
-export type MatchVisitor = (
-  block: AdBlock,
-  matches: Selection,
-  count: number,
-) => void;
-
 type Split = { axis: 'lat' | 'lng'; at: number; low: Branch; high: Branch };
-type Branch = { holds: AdBlock | Split };
-
-function splitBlock(block: AdBlock): Split {
-  const milesWide =
-    (block.lng.max - block.lng.min) * milesPerDegreeOfLongitude(block.lat.min);
-  const milesHigh =
-    (block.lat.max - block.lat.min) * MILES_PER_DEGREE_OF_LATITUDE;
-  const axis = milesWide > milesHigh ? 'lng' : 'lat';
-  const { values } = block[axis];
-  const ads = block.ads.toSorted((a, b) => values[a.slot]! - values[b.slot]!);
-  const middle = ads.length / 2;
-  const at = values[ads[middle]!.slot]!;
-  const [low, high] = [new AdBlock(), new AdBlock()];
-  ads.forEach((ad, rank) => (rank < middle ? low : high).moveIn(ad));
-  return { axis, at, low: { holds: low }, high: { holds: high } };
-}
+/** Holds a block's number, or two halves. */
+type Branch = { holds: number | Split };
 
 function overlapOf(regions: Region[]): Bbox {
   return regions.reduce<Bbox>(
@@ -54,109 +36,86 @@ function overlapOf(regions: Region[]): Bbox {
   );
 }
 
-/** The live ads, in a k-d tree whose leaves are blocks. A full block splits at its median. */
+/** The live ads. A k-d tree chooses each one's block, and a full block splits at its median. */
 export class AdIndex {
-  private readonly root: Branch = { holds: new AdBlock() };
-  private readonly adsById = new Map<string, IndexedAd>();
-  private readonly matches = new Selection();
+  readonly table = new AdTable();
   latestBoostEnd = 0;
+  private readonly root: Branch = { holds: this.table.addBlock() };
+  private readonly serialById = new Map<string, number>();
+  private readonly idBySerial: string[] = [];
+  private readonly matches = new Matches(this.table);
+  private readonly rankings = new Map<FixedKey, Ranking>();
 
-  find(id: string): IndexedAd | undefined {
-    return this.adsById.get(id);
+  findSerial(id: string): number | undefined {
+    return this.serialById.get(id);
+  }
+
+  idAt(row: number): string {
+    return this.idBySerial[this.table.serialByRow[row]!]!;
   }
 
   put(ad: SearchableAd): void {
-    this.remove(ad.id);
-    this.adsById.set(ad.id, this.findRoomFor(ad).add(ad));
+    let serial = this.serialById.get(ad.id);
+    if (serial === undefined) {
+      serial = this.idBySerial.push(ad.id) - 1;
+      this.serialById.set(ad.id, serial);
+    } else this.table.remove(serial);
+    this.table.add({ block: this.findRoomFor(ad), ad, serial });
     this.latestBoostEnd = Math.max(this.latestBoostEnd, ad.boostedUntil);
   }
 
   remove(id: string): void {
-    const ad = this.adsById.get(id);
-    ad?.block.remove(ad);
-    this.adsById.delete(id);
+    const serial = this.serialById.get(id);
+    if (serial === undefined) return;
+    this.table.remove(serial);
+    this.serialById.delete(id);
+    this.idBySerial[serial] = '';
   }
 
-  /** Visits the matching ads, and returns how many there are. */
-  scan(filter: Filter, visit?: MatchVisitor): number {
-    const excepted = Map.groupBy(
-      filter.exceptIds.flatMap((id) => this.find(id) ?? []),
-      (ad) => ad.block,
-    );
-    let total = 0;
-    for (const block of this.findBlocks(overlapOf(filter.regions))) {
-      const count = this.selectMatches({
-        block,
-        filter,
-        excepted: excepted.get(block),
-      });
-      if (count > 0) visit?.(block, this.matches, count);
-      total += count;
-    }
-    return total;
+  /** The answer holds until the next search or change, so nothing may keep it. */
+  search({ tests, regions, onlyAmong, except }: Filter): Matches {
+    const { table, matches } = this;
+    matches.selectAll(table.findBlocks(overlapOf(regions)));
+    except?.dropFrom(matches);
+    for (const test of tests) test.keepPassing(matches);
+    onlyAmong?.keepMembers(matches);
+    for (const region of regions) keepInside(region, matches);
+    matches.settle();
+    return matches;
   }
 
-  private selectMatches({
-    block,
-    filter,
-    excepted,
-  }: {
-    block: AdBlock;
-    filter: Filter;
-    excepted: IndexedAd[] | undefined;
-  }): number {
-    const { matches } = this;
-    const crossing: Region[] = [];
-    for (const region of filter.regions) {
-      const place = region.place(block);
-      if (place === 'outside') return 0;
-      if (place === 'on_edge') crossing.push(region);
-    }
-    matches.selectFirst(block.ads.length);
-    excepted?.forEach((ad) => matches.drop(ad.slot));
-    for (const test of filter.tests) applyColumnTest(test, block, matches);
-
-    const { onlyIds } = filter;
-    if (onlyIds) {
-      for (const slot of matches.list())
-        if (!onlyIds.has(block.ads[slot]!.id)) matches.drop(slot);
-    }
-    const [lats, lngs] = [block.lat.values, block.lng.values];
-    for (const { contains } of crossing) {
-      for (const slot of matches.list())
-        if (!contains(lats[slot]!, lngs[slot]!)) matches.drop(slot);
-    }
-    return matches.count();
+  rankBy(keyOf: FixedKey): Ranking {
+    if (!this.rankings.has(keyOf))
+      this.rankings.set(keyOf, new Ranking(this.table, keyOf));
+    return this.rankings.get(keyOf)!;
   }
 
-  private findBlocks([west, south, east, north]: Bbox): AdBlock[] {
-    const blocks: AdBlock[] = [];
-    const waiting = [this.root];
-    while (waiting.length > 0) {
-      const { holds } = waiting.pop()!;
-      if (holds instanceof AdBlock) {
-        if (holds.ads.length > 0) blocks.push(holds);
-        continue;
-      }
-      if ((holds.axis === 'lat' ? south : west) <= holds.at)
-        waiting.push(holds.low);
-      if ((holds.axis === 'lat' ? north : east) >= holds.at)
-        waiting.push(holds.high);
-    }
-    return blocks;
-  }
-
-  private findRoomFor(ad: SearchableAd): AdBlock {
+  private findRoomFor(ad: SearchableAd): number {
     let branch = this.root;
     for (;;) {
-      if (branch.holds instanceof AdBlock) {
-        if (branch.holds.ads.length < BLOCK_CAPACITY) return branch.holds;
-        branch.holds = splitBlock(branch.holds);
+      if (typeof branch.holds === 'number') {
+        if (this.table.sizes[branch.holds]! < BLOCK_CAPACITY)
+          return branch.holds;
+        branch.holds = this.split(branch.holds);
       }
-      branch =
-        ad[branch.holds.axis] < branch.holds.at
-          ? branch.holds.low
-          : branch.holds.high;
+      const { axis, at, low, high } = branch.holds;
+      branch = ad[axis] < at ? low : high;
     }
+  }
+
+  private split(block: number): Split {
+    const { table } = this;
+    const [west, south, east, north] = table.readBounds(block, [0, 0, 0, 0]);
+    const milesWide = (east - west) * milesPerDegreeOfLongitude(south);
+    const milesHigh = (north - south) * MILES_PER_DEGREE_OF_LATITUDE;
+    const axis = milesWide > milesHigh ? 'lng' : 'lat';
+    const values = table[axis];
+    const highRows = table
+      .listRows(block)
+      .sort((a, b) => values[a]! - values[b]!)
+      .slice(BLOCK_CAPACITY / 2);
+    const at = values[highRows[0]!]!;
+    const high = { holds: table.splitOff(highRows) };
+    return { axis, at, low: { holds: block }, high };
   }
 }

@@ -1,85 +1,99 @@
-import { type AdBlock, findPlanes } from './ad-block.ts';
+import { WORDS_PER_BLOCK } from './ad-table.ts';
 import type { Column } from './columns.ts';
-import { type Selection, WORDS_PER_BLOCK } from './selection.ts';
+import type { Matches } from './matches.ts';
 
-/** A bound's bits, the most significant first, each spread over a word: 0 or -1. */
-type Bound = number[];
-
-/** From `atLeast` up to, and not including, `below`. A missing bound is no limit. */
-type Range = {
-  column: Column;
-  atLeast: Bound | undefined;
-  below: Bound | undefined;
+export type ColumnTest = {
+  /** The most planes that it reads. Cheap tests go first, and leave dear ones less to do. */
+  cost: number;
+  keepPassing: (matches: Matches) => void;
 };
 
-/** An ad passes when it is in any of the ranges. */
-export type ColumnTest = Range[];
-
-function toBound(column: Column, value: number): Bound {
-  const bound: Bound = [];
-  for (
-    let rest = value;
-    bound.length < column.bits;
-    rest = Math.floor(rest / 2)
-  )
-    bound.push((0 - (rest & 1)) | 0);
-  return bound.reverse();
-}
-
-export function between(
-  column: Column,
-  { min = 0, max = Infinity }: { min?: number; max?: number },
-): ColumnTest {
-  if (min > Math.min(max, column.largest) || max < 0) return [];
-  return [
-    {
-      column,
-      atLeast: min > 0 ? toBound(column, min) : undefined,
-      below: max < column.largest ? toBound(column, max + 1) : undefined,
+export function has({ number }: Column): ColumnTest {
+  return {
+    cost: 1,
+    keepPassing({ table, blocks, words }) {
+      const plane = table.planes[number]!;
+      for (const block of blocks) {
+        const first = block * WORDS_PER_BLOCK;
+        for (let word = first; word < first + WORDS_PER_BLOCK; word++)
+          words[word]! &= plane[word]!;
+      }
     },
-  ];
+  };
 }
 
-export function equals(column: Column, value: number | boolean): ColumnTest {
-  return between(column, { min: Number(value), max: Number(value) });
+export function anyOf(flags: Column[]): ColumnTest {
+  if (flags.length === 1) return has(flags[0]!);
+  return {
+    cost: flags.length,
+    keepPassing({ table, blocks, words }) {
+      const planes = flags.map(({ number }) => table.planes[number]!);
+      for (const block of blocks) {
+        const first = block * WORDS_PER_BLOCK;
+        for (let word = first; word < first + WORDS_PER_BLOCK; word++) {
+          let passed = 0;
+          for (let flag = 0; flag < planes.length; flag++)
+            passed |= planes[flag]![word]!;
+          words[word]! &= passed;
+        }
+      }
+    },
+  };
 }
 
-/** Compares 32 ads with the bound at once, a bit at a time, until none is still level with it. */
-function keepAtLeast(
-  planes: Int32Array,
-  start: number,
-  bound: Bound,
-  candidates: number,
-): number {
-  let greater = 0;
-  let level = candidates;
-  for (let bit = 0; bit < bound.length && level !== 0; bit++) {
-    const plane = planes[start + bit]!;
-    greater |= level & plane & ~bound[bit]!;
-    level &= ~(plane ^ bound[bit]!);
-  }
-  return greater | level;
+/** The value's bits, the most significant first, each spread over a word: 0 or -1. */
+function spreadBits(value: number, bits: number): number[] {
+  const spread: number[] = [];
+  for (let rest = value; spread.length < bits; rest = Math.floor(rest / 2))
+    spread.push((0 - (rest & 1)) | 0);
+  return spread.reverse();
 }
 
-export function applyColumnTest(
-  test: ColumnTest,
-  { planes }: AdBlock,
-  { words }: Selection,
-): void {
-  for (let word = 0; word < WORDS_PER_BLOCK; word++) {
-    const candidates = words[word]!;
-    if (candidates === 0) continue;
-    let passed = 0;
-    for (let index = 0; index < test.length; index++) {
-      const { column, atLeast, below } = test[index]!;
-      const start = findPlanes(column, word);
-      const highEnough = atLeast
-        ? keepAtLeast(planes, start, atLeast, candidates)
-        : candidates;
-      passed |= below
-        ? highEnough & ~keepAtLeast(planes, start, below, highEnough)
-        : highEnough;
-    }
-    words[word] = passed;
-  }
+/** Compares 32 ads with the limit at once, a bit at a time, until none is still level with it. */
+function limitTest({
+  column,
+  limit,
+  isUpper,
+}: {
+  column: Column;
+  limit: number;
+  isUpper: boolean;
+}): ColumnTest {
+  return {
+    cost: column.bits,
+    keepPassing({ table, blocks, words }) {
+      const { number, bits } = column;
+      const planes = table.planes[number]!;
+      const spread = spreadBits(limit, bits);
+      const flip = isUpper ? -1 : 0;
+      for (const block of blocks) {
+        const first = block * WORDS_PER_BLOCK;
+        for (let word = first; word < first + WORDS_PER_BLOCK; word++) {
+          let level = words[word]!;
+          let within = 0;
+          for (let bit = 0; bit < bits && level !== 0; bit++) {
+            const plane = planes[word * bits + bit]!;
+            const differing = level & (plane ^ spread[bit]!);
+            within |= differing & (plane ^ flip);
+            level ^= differing;
+          }
+          words[word] = within | level;
+        }
+      }
+    },
+  };
+}
+
+export function atLeast(column: Column, limit: number): ColumnTest {
+  if (limit > column.largest) return anyOf([]);
+  return limitTest({ column, limit: Math.max(0, limit), isUpper: false });
+}
+
+export function atMost(column: Column, limit: number): ColumnTest {
+  if (limit < 0) return anyOf([]);
+  return limitTest({
+    column,
+    limit: Math.min(limit, column.largest),
+    isUpper: true,
+  });
 }

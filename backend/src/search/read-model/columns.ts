@@ -16,24 +16,18 @@ import type { SearchableAd } from '../../db/functions/search.ts';
 
 /** A whole number that every ad has, stored as `bits` planes of one bit an ad. */
 export type Column = {
-  firstPlane: number;
+  /** Its place in `ALL_COLUMNS`. */
+  number: number;
   bits: number;
   largest: number;
   read: (ad: SearchableAd) => number;
 };
 
-/** Holds 0 where the ad does not say, and otherwise the option's place, counted from 1. */
-export type ChoiceColumn<Option> = Column & { options: Option[] };
-
 export const ALL_COLUMNS: Column[] = [];
-
-export function countPlanes(): number {
-  return ALL_COLUMNS.reduce((planes, { bits }) => planes + bits, 0);
-}
 
 function numberColumn(bits: number, read: Column['read']): Column {
   const column = {
-    firstPlane: countPlanes(),
+    number: ALL_COLUMNS.length,
     bits,
     largest: 2 ** bits - 1,
     read,
@@ -55,15 +49,11 @@ function flagColumns<Name extends string>(
   ) as Record<Name, Column>;
 }
 
-function choiceColumn<Option>(
+function choiceColumns<Option extends string>(
   { options }: { options: Option[] },
   read: (ad: SearchableAd) => Option | null,
-): ChoiceColumn<Option> {
-  const bits = Math.ceil(Math.log2(options.length + 1));
-  return {
-    ...numberColumn(bits, (ad) => options.indexOf(read(ad) as Option) + 1),
-    options,
-  };
+): Record<Option, Column> {
+  return flagColumns(options, (ad, option) => read(ad) === option);
 }
 
 export function toDayNumber(day: string | Date): number {
@@ -84,21 +74,25 @@ function mayHouse(
 const TIME_BITS = 42;
 
 export const COLUMNS = {
-  type: choiceColumn(adTypeSchema, (ad) => ad.type),
+  type: choiceColumns(adTypeSchema, (ad) => ad.type),
   rentPcm: numberColumn(20, (ad) => ad.rentPcm),
   billsIncluded: flagColumn((ad) => ad.billsIncluded === true),
   availableDay: numberColumn(16, (ad) => toDayNumber(ad.availableFrom)),
   minStayMonths: numberColumn(5, (ad) => ad.minStayMonths),
   maxStayMonths: numberColumn(7, (ad) => ad.maxStayMonths ?? Infinity),
   partWeek: flagColumn((ad) => ad.partWeek),
-  roomSize: choiceColumn(roomSizeSchema, (ad) => ad.roomSize),
+  fullWeek: flagColumn((ad) => !ad.partWeek),
+  roomSize: choiceColumns(roomSizeSchema, (ad) => ad.roomSize),
   bedrooms: numberColumn(4, (ad) => ad.bedrooms ?? 0),
-  propertyType: choiceColumn(propertyTypeSchema, (ad) => ad.propertyType),
-  furnishing: choiceColumn(furnishingSchema, (ad) => ad.furnishing),
+  propertyType: choiceColumns(propertyTypeSchema, (ad) => ad.propertyType),
+  furnishing: choiceColumns(furnishingSchema, (ad) => ad.furnishing),
   amenities: flagColumns(amenitySchema.options, (ad, amenity) =>
     ad.amenities.includes(amenity),
   ),
-  advertiserType: choiceColumn(advertiserTypeSchema, (ad) => ad.advertiserType),
+  advertiserType: choiceColumns(
+    advertiserTypeSchema,
+    (ad) => ad.advertiserType,
+  ),
   nearStation: flagColumn(
     (ad) => (ad.stationMiles ?? Infinity) <= NEAR_STATION_MILES,
   ),
@@ -110,9 +104,12 @@ export const COLUMNS = {
   youngestAge: numberColumn(7, (ad) => ad.flatmateAgeMin ?? 0),
   oldestAge: numberColumn(7, (ad) => ad.flatmateAgeMax ?? Infinity),
   mayHouse: flagColumns(occupationSchema.options, mayHouse),
-  genderMix: choiceColumn(genderMixSchema, (ad) => ad.genderMix),
-  hasPets: flagColumn((ad) => ad.pets === true),
-  hasSmoking: flagColumn((ad) => ad.smokingOk === true),
+  mayHaveMix: flagColumns(
+    genderMixSchema.options,
+    (ad, mix) => (ad.genderMix ?? mix) === mix,
+  ),
+  noPets: flagColumn((ad) => ad.pets !== true),
+  noSmoking: flagColumn((ad) => ad.smokingOk !== true),
   mayWelcome: flagColumns(
     welcomeSchema.options,
     (ad, who) => ad[`${who}Welcome`] !== false,
