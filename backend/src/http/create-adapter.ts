@@ -1,5 +1,3 @@
-import { constants } from 'node:zlib';
-import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import { MAX_PHOTO_BYTES } from '@flatshare/contract';
@@ -8,6 +6,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Env } from '../env.ts';
 import { MAX_JSON_BYTES, REQUEST_TIMEOUT_MS } from '../limits.ts';
 import { logger } from '../logger.ts';
+import { compressReplies } from './compression.ts';
 import { sendError, sendParserError } from './error.filter.ts';
 import { addSecurityHeaders } from './security-headers.ts';
 import { serveWebApp } from './web-app.ts';
@@ -63,15 +62,7 @@ export async function createAdapter(env: Env): Promise<FastifyAdapter> {
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
       maxAge: 3600,
     });
-  await fastify.register(compress, {
-    // At these levels Brotli takes a third of gzip's time, for the same size.
-    encodings: ['br', 'gzip'],
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-    zlibOptions: { level: 1 },
-    // For a page of results, a trip to the thread pool costs more than the compression.
-    syncThreshold: 64 * 1024,
-    globalDecompression: false,
-  });
+  await compressReplies(fastify);
   await fastify.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, parts: 11 },
   });

@@ -1,11 +1,15 @@
 import { PHOTO_LONG_EDGE } from '@flatshare/contract';
 import { encode as encodeBlurhash } from 'blurhash';
-import sharp from 'sharp';
+import pLimit from 'p-limit';
+import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../api-error.ts';
 
 export const MAX_PHOTO_MEGAPIXELS = 65;
 const THUMBNAIL_WIDTH = 720;
 const BLUR_SAMPLE_EDGE = 24;
+
+/** Node's pool has four threads, and every compressed reply needs one. Photos must not fill it. */
+const inTurn = pLimit(2);
 
 const ACCEPTED_SIGNATURES = [
   Buffer.from('ffd8ff', 'hex'),
@@ -76,34 +80,41 @@ export async function prepareImage(bytes: Buffer): Promise<PreparedImage> {
   await assertWithinPixelLimit(bytes);
 
   // Some phones write JPEGs that decode well but raise warnings.
-  const { data, info } = await sharp(bytes, { failOn: 'error' })
-    .autoOrient()
-    .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .flatten({ background: '#ffffff' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(refuseDamagedPhoto);
+  const { data, info } = await inTurn(() =>
+    sharp(bytes, { failOn: 'error' })
+      .autoOrient()
+      .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      .flatten({ background: '#ffffff' })
+      .toColourspace('srgb')
+      .raw()
+      .toBuffer({ resolveWithObject: true }),
+  ).catch(refuseDamagedPhoto);
   const pixels = sharp(data, {
     raw: { width: info.width, height: info.height, channels: info.channels },
   });
 
+  function encode(output: Sharp): Promise<Buffer> {
+    return inTurn(() => output.toBuffer());
+  }
+
   const [full, thumbnail, blurSample] = await Promise.all([
-    pixels.clone().jpeg({ quality: 82, progressive: true }).toBuffer(),
-    pixels
-      .clone()
-      .resize({ width: THUMBNAIL_WIDTH, withoutEnlargement: true })
-      .jpeg({ quality: 76, progressive: true })
-      .toBuffer(),
-    pixels
-      .clone()
-      .resize(BLUR_SAMPLE_EDGE, BLUR_SAMPLE_EDGE, { fit: 'fill' })
-      .ensureAlpha()
-      .raw()
-      .toBuffer(),
+    encode(pixels.clone().jpeg({ quality: 82, progressive: true })),
+    encode(
+      pixels
+        .clone()
+        .resize({ width: THUMBNAIL_WIDTH, withoutEnlargement: true })
+        .jpeg({ quality: 76, progressive: true }),
+    ),
+    encode(
+      pixels
+        .clone()
+        .resize(BLUR_SAMPLE_EDGE, BLUR_SAMPLE_EDGE, { fit: 'fill' })
+        .ensureAlpha()
+        .raw(),
+    ),
   ]);
   const blurhash = encodeBlurhash(
     new Uint8ClampedArray(blurSample),
