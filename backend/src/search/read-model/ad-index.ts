@@ -8,6 +8,7 @@ import type { AdList } from './ad-list.ts';
 import type { AdSet } from './ad-set.ts';
 import { AdTable, BLOCK_CAPACITY } from './ad-table.ts';
 import type { ColumnTest } from './column-test.ts';
+import { KnownAnswers } from './known-answers.ts';
 import { Matches } from './matches.ts';
 import { type FixedKey, Ranking } from './ranking.ts';
 import { keepInside, type Region } from './regions.ts';
@@ -44,6 +45,7 @@ export class AdIndex {
   private readonly serialById = new Map<string, number>();
   private readonly idBySerial: string[] = [];
   private readonly matches = new Matches(this.table);
+  private readonly knownAnswers = new KnownAnswers(this.table);
   private readonly rankings = new Map<FixedKey, Ranking>();
 
   findSerial(id: string): number | undefined {
@@ -77,7 +79,7 @@ export class AdIndex {
     const { table, matches } = this;
     matches.selectAll(table.findBlocks(overlapOf(regions)));
     except?.dropFrom(matches);
-    for (const test of tests) test.keepPassing(matches);
+    for (const test of tests) this.knownAnswers.keepPassing(test, matches);
     onlyAmong?.keepMembers(matches);
     for (const region of regions) keepInside(region, matches);
     matches.settle();

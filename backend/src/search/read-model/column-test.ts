@@ -5,20 +5,15 @@ import type { Matches } from './matches.ts';
 export type ColumnTest = {
   /** The most planes that it reads. Cheap tests go first, and leave dear ones less to do. */
   cost: number;
+  /** The same for equal tests. Given only where the answer is worth keeping. */
+  name?: string;
   keepPassing: (matches: Matches) => void;
 };
 
 export function has({ number }: Column): ColumnTest {
   return {
     cost: 1,
-    keepPassing({ table, blocks, words }) {
-      const plane = table.planes[number]!;
-      for (const block of blocks) {
-        const first = block * WORDS_PER_BLOCK;
-        for (let word = first; word < first + WORDS_PER_BLOCK; word++)
-          words[word]! &= plane[word]!;
-      }
-    },
+    keepPassing: (matches) => matches.keepAlsoIn(matches.table.planes[number]!),
   };
 }
 
@@ -61,6 +56,7 @@ function limitTest({
 }): ColumnTest {
   return {
     cost: column.bits,
+    name: column.isTime ? undefined : `${column.number} ${isUpper} ${limit}`,
     keepPassing({ table, blocks, words }) {
       const { number, bits } = column;
       const planes = table.planes[number]!;

@@ -20,8 +20,12 @@ export type Column = {
   number: number;
   bits: number;
   largest: number;
+  /** No two searches ask about the same instant. */
+  isTime: boolean;
   read: (ad: SearchableAd) => number;
 };
+
+const TIME_BITS = 42;
 
 export const ALL_COLUMNS: Column[] = [];
 
@@ -30,6 +34,7 @@ function numberColumn(bits: number, read: Column['read']): Column {
     number: ALL_COLUMNS.length,
     bits,
     largest: 2 ** bits - 1,
+    isTime: bits === TIME_BITS,
     read,
   };
   ALL_COLUMNS.push(column);
@@ -70,8 +75,6 @@ function mayHouse(
     (currentFlatmates ?? 0)
   );
 }
-
-const TIME_BITS = 42;
 
 export const COLUMNS = {
   type: choiceColumns(adTypeSchema, (ad) => ad.type),

@@ -33,6 +33,16 @@ export class Matches {
     this.words[row >> 5]! &= ~(oneIfSo << row);
   }
 
+  /** `others` is laid out like `words`. */
+  keepAlsoIn(others: Int32Array): void {
+    const { blocks, words } = this;
+    for (const block of blocks) {
+      const first = block * WORDS_PER_BLOCK;
+      for (let word = first; word < first + WORDS_PER_BLOCK; word++)
+        words[word]! &= others[word]!;
+    }
+  }
+
   /** Counts the rows, and forgets the blocks that have none. */
   settle(): void {
     this.total = 0;
