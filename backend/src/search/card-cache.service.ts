@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { dbGetLiveCardsAsJson } from '../db/functions/ad-cards.ts';
 
-const MOST_CARDS_KEPT = 100_000;
+const MOST_CARDS_KEPT = 150_000;
 
 /** Cards as ready JSON, kept under a key that changes with the ad, so that none is ever out of date. */
 @Injectable()
@@ -32,5 +32,10 @@ export class CardCacheService {
       });
     }
     return cards.filter((card) => card !== undefined);
+  }
+
+  /** Only frees memory. */
+  forget(key: number): void {
+    this.cards.delete(key);
   }
 }

@@ -9,7 +9,7 @@ import { AdSet } from './read-model/ad-set.ts';
 
 type Matches = { ads: AdSet; firstCount: number; changeNumber: number };
 
-const MOST_BYTES_KEPT = 64 * 2 ** 20;
+const MOST_BYTES_KEPT = 32 * 2 ** 20;
 const MOST_SEARCHES_KEPT = 2000;
 /** Checking one changed ad's text takes the database as long as finding this many matches by its index. */
 const RECHECK_COST = 25;

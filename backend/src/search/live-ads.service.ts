@@ -3,16 +3,12 @@ import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import {
   type AdChange,
   type ChangePosition,
-  dbGetAdChanges,
+  CHANGES_AT_A_TIME,
+  dbGetAdChangesAfter,
   dbGetChangeNumber,
 } from '../db/functions/search.ts';
+import { CardCacheService } from './card-cache.service.ts';
 import { AdIndex } from './read-model/ad-index.ts';
-
-const CHANGES_AT_A_TIME = 500;
-
-function readAfter(after: ChangePosition): Promise<AdChange[]> {
-  return dbGetAdChanges({ after, limit: CHANGES_AT_A_TIME });
-}
 
 /** This server's copy of the live ads. The database is the truth, and the copy catches up with it before any answer. */
 @Injectable()
@@ -25,6 +21,8 @@ export class LiveAdsService implements OnApplicationBootstrap {
     adId: '00000000-0000-0000-0000-000000000000',
   };
   private reading: Promise<void> | undefined;
+
+  constructor(private readonly cardCache: CardCacheService) {}
 
   async onApplicationBootstrap(): Promise<void> {
     await this.catchUp(await dbGetChangeNumber());
@@ -40,11 +38,11 @@ export class LiveAdsService implements OnApplicationBootstrap {
   }
 
   private async readChanges(wanted: number): Promise<void> {
-    let changes = await readAfter(this.position);
+    let changes = await dbGetAdChangesAfter(this.position);
     while (changes.length === CHANGES_AT_A_TIME) {
       // The database gets on with the next page while this one is applied.
       [changes] = await Promise.all([
-        readAfter(changes.at(-1)!),
+        dbGetAdChangesAfter(changes.at(-1)!),
         setImmediate(changes).then((page) => this.apply(page)),
       ]);
     }
@@ -54,6 +52,8 @@ export class LiveAdsService implements OnApplicationBootstrap {
 
   private apply(changes: AdChange[]): void {
     for (const { changeNumber, adId, ad } of changes) {
+      const edition = this.index.findEdition(adId);
+      if (edition) this.cardCache.forget(edition);
       if (ad) this.index.put(ad);
       else this.index.remove(adId);
       this.position = { changeNumber, adId };

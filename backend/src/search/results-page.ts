@@ -59,6 +59,9 @@ const CURSOR_SCHEMAS = Object.fromEntries(
   ]),
 );
 
+/** Shared by every search, so that it grows once. */
+const blocks = new FlatQueue<number>();
+
 export function findPage({
   index,
   filter,
@@ -83,7 +86,7 @@ export function findPage({
   const matches = index.search(filter);
   const shortlist = new PageShortlist(index, { key: afterKey, id: afterId });
 
-  const blocks = new FlatQueue<number>();
+  blocks.clear();
   for (const block of matches.blocks)
     blocks.push(block, order.findLowestKey(block));
   while (blocks.length > 0 && blocks.peekValue()! <= shortlist.worstKey)

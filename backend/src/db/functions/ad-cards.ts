@@ -9,6 +9,7 @@ import { batched } from '../batched.ts';
 import { prepareOnce } from '../index.ts';
 import { jsonRow } from '../json-row.ts';
 import { adTable } from '../schema/ads.ts';
+import { unplanned } from '../unplanned.ts';
 
 /** What anyone but its owner may read. */
 export const IS_PUBLIC_AD = inArray(adTable.status, PUBLIC_AD_STATUSES);
@@ -79,7 +80,10 @@ const cardsQuery = prepareOnce((db) =>
     })
     .from(adTable)
     .where(
-      and(sql`${adTable.id} = any(${sql.placeholder('ids')})`, IS_PUBLIC_AD),
+      and(
+        sql`${adTable.id} = any(${unplanned('ids', 'uuid[]')})`,
+        IS_PUBLIC_AD,
+      ),
     )
     .prepare('ad_cards'),
 );

@@ -8,6 +8,7 @@ import {
   keywordDocument,
 } from '../schema/ads.ts';
 import { adChangeTable, changeCounterTable } from '../schema/search.ts';
+import { unplanned } from '../unplanned.ts';
 
 function millisecondsOrZero(time: SQLWrapper): SQL<number> {
   return sql<number>`coalesce(round(date_part('epoch', ${time}) * 1000)::bigint, 0)`;
@@ -100,6 +101,8 @@ export type ChangePosition = { changeNumber: number; adId: string };
 /** `ad` is null where the ad is no longer live, or never was. */
 export type AdChange = ChangePosition & { ad: SearchableAd | null };
 
+export const CHANGES_AT_A_TIME = 500;
+
 const changesQuery = prepareOnce((db) =>
   db
     .select({
@@ -110,21 +113,18 @@ const changesQuery = prepareOnce((db) =>
     .from(adChangeTable)
     .leftJoin(adTable, and(eq(adTable.id, adChangeTable.adId), IS_SEARCHABLE))
     .where(
-      sql`(${adChangeTable.changeNumber}, ${adChangeTable.adId}) > (${sql.placeholder('changeNumber')}, ${sql.placeholder('adId')})`,
+      sql`(${adChangeTable.changeNumber}, ${adChangeTable.adId}) > (${unplanned('changeNumber', 'bigint')}, ${unplanned('adId', 'uuid')})`,
     )
     .orderBy(adChangeTable.changeNumber, adChangeTable.adId)
-    .limit(sql.placeholder('limit'))
+    // drizzle would send a number as a parameter, and PostgreSQL would then plan for every row.
+    .limit(sql.raw(String(CHANGES_AT_A_TIME)) as never)
     .prepare('search_changes'),
 );
 
-export function dbGetAdChanges({
-  after,
-  limit,
-}: {
-  after: ChangePosition;
-  limit: number;
-}): Promise<AdChange[]> {
-  return changesQuery().execute({ ...after, limit });
+export function dbGetAdChangesAfter(
+  after: ChangePosition,
+): Promise<AdChange[]> {
+  return changesQuery().execute(after);
 }
 
 /** Each with the users who must not be alerted to it: its owner, and any who have hidden it. */

@@ -7,6 +7,7 @@ import {
   sessionTable,
   signInCodeTable,
 } from '../schema/accounts.ts';
+import { unplanned } from '../unplanned.ts';
 import { SEARCH_STATE_COLUMNS, type SearchState } from './search.ts';
 
 /** A new code replaces the address's last one. */
@@ -99,7 +100,7 @@ function createSessionLookup<User extends SessionUser>({
       .innerJoin(profileTable, eq(profileTable.id, sessionTable.userId))
       .where(
         and(
-          sql`${sessionTable.id} = any(${sql.placeholder('sessionIds')}::uuid[])`,
+          sql`${sessionTable.id} = any(${unplanned('sessionIds', 'uuid[]')})`,
           isNull(profileTable.deletionRequestedAt),
         ),
       )

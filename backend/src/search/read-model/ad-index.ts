@@ -52,6 +52,12 @@ export class AdIndex {
     return this.serialById.get(id);
   }
 
+  findEdition(id: string): number | undefined {
+    const serial = this.serialById.get(id);
+    if (serial === undefined) return undefined;
+    return this.table.edition[this.table.rowBySerial[serial]!];
+  }
+
   idAt(row: number): string {
     return this.idBySerial[this.table.serialByRow[row]!]!;
   }
