@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import type { Profile, TokenReply } from '@flatshare/contract';
-import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
+import { afterAll, beforeAll, describe, expect, it, jest } from '@jest/globals';
+import { addDays } from 'date-fns';
 import { getDb } from '../db/index.ts';
 import { signInCodeTable } from '../db/schema/accounts.ts';
-import { RATE_LIMITS } from '../limits.ts';
+import { RATE_LIMITS, SESSION_DAYS } from '../limits.ts';
 import { listMailTo } from '../mail/outbox.ts';
 import { startTestApp, type TestApp } from '../testing/test-app.ts';
 import { createTestClient } from '../testing/test-client.ts';
@@ -140,11 +141,24 @@ describe('tokens', () => {
     ]);
   });
 
+  it.each(['/api/profile', '/api/ads'])(
+    'refuses a token at %s once it expires, though it worked before',
+    async (url) => {
+      const user = await app.signIn();
+      expect((await user.get(url)).status).toBe(200);
+      const later = addDays(Date.now(), SESSION_DAYS + 1).getTime();
+      const clock = jest.spyOn(Date, 'now').mockReturnValue(later);
+      const { status } = await user.get(url).finally(() => clock.mockRestore());
+      expect(status).toBe(401);
+    },
+  );
+
   it('ends only the session that signs out', async () => {
     const phone = await app.signIn();
     const laptop = await app.signIn({ email: phone.email });
     expect((await phone.delete('/api/auth/token')).status).toBe(204);
     expect((await phone.get('/api/profile')).status).toBe(401);
+    expect((await phone.get('/api/ads')).status).toBe(401);
     expect((await laptop.get('/api/profile')).status).toBe(200);
   });
 });

@@ -152,6 +152,25 @@ describe('the API', () => {
     expect(reply.headers['access-control-allow-origin']).toBe(allowed);
   });
 
+  it.each([
+    ['gzip, deflate, br', 'br', brotliDecompressSync],
+    ['br;q=0, GZIP', 'gzip', gunzipSync],
+    ['identity', undefined, (bytes) => bytes],
+  ])(
+    'answers a client that accepts %s with %s',
+    async (accepted, encoding, decode) => {
+      const { bytes, headers } = await app.request.send({
+        url: '/api/openapi.json',
+        headers: { 'accept-encoding': accepted },
+      });
+      expect(headers['content-encoding']).toBe(encoding);
+      expect(headers.vary).toBe(
+        encoding ? 'Origin, accept-encoding' : 'Origin',
+      );
+      expect(JSON.parse(String(decode(bytes))).openapi).toBe('3.1.0');
+    },
+  );
+
   it('describes itself from the contract, compressed', async () => {
     const { bytes } = await app.request.send({
       url: '/api/openapi.json',
@@ -164,9 +183,10 @@ describe('the API', () => {
       'isOnboarded',
     );
     expect(paths['/api/auth/code']?.post?.security).toEqual([{}]);
-    expect(paths['/api/room-wanted']?.get?.parameters).toContainEqual(
-      expect.objectContaining({ name: 'bbox', in: 'query' }),
-    );
+    for (const path of ['/api/ads', '/api/ads/map', '/api/room-wanted'])
+      expect(paths[path]?.get?.parameters).toContainEqual(
+        expect.objectContaining({ name: 'bbox', in: 'query' }),
+      );
   });
 
   it("limits each user's requests apart", async () => {

@@ -1,4 +1,5 @@
 import {
+  adCardSchema,
   type Alternatives,
   type ApiErrorBody,
   type MapResults,
@@ -148,7 +149,50 @@ it('shows a card its new cover in the very next search', async () => {
   expect((await list()).ads[0].cover.blurhash).toBe('changed');
 });
 
+it('writes a card that fits the contract, whatever its text holds', async () => {
+  const title = 'Tŷ "bach" \\ 100% %s <b>\n🏠';
+  await insert([
+    {
+      title,
+      rentPeriod: 'week',
+      rentPence: 150_00,
+      stationName: 'Leeds',
+      stationMiles: 0.3,
+    },
+  ]);
+  const [card] = (await list()).ads;
+  expect(adCardSchema.parse(card)).toEqual(card);
+  expect(card).toMatchObject({
+    title,
+    rentPw: 150_00,
+    nearestStation: { name: 'Leeds', miles: 0.3 },
+    publishedAt: TEST_START_TIME.toISOString(),
+  });
+  const { body: ad } = await seeker.get(`/api/ads/${card.id}`);
+  expect(card.cover).toEqual(ad.photos[0]);
+});
+
 describe('keywords', () => {
+  it('follow edits, and an ad that is paused and resumed', async () => {
+    // With this many matches, the kept answer is mended and not fetched afresh.
+    const [edited, resumed] = await insert(Array(100).fill({ title: 'Attic' }));
+    async function change(id, columns) {
+      await getDb().update(adTable).set(columns).where(eq(adTable.id, id));
+    }
+    async function count() {
+      return (await list({ keywords: 'attic' })).total;
+    }
+    expect(await count()).toBe(100);
+    await change(edited, { title: 'Cellar' });
+    expect(await count()).toBe(99);
+    await change(resumed, { status: 'paused' });
+    await list();
+    await change(resumed, { status: 'live' });
+    expect(await count()).toBe(99);
+    await insert([{ title: 'Attics' }]);
+    expect(await count()).toBe(100);
+  });
+
   it('match other forms of a word, in any case and order', async () => {
     const [match] = await insert([
       { description: 'Two gardens, and an en-suite shower.' },

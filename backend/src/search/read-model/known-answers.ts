@@ -5,7 +5,7 @@ import { Matches } from './matches.ts';
 import { withRoomFor } from './with-room-for.ts';
 
 /** Over fewer blocks than this, running a test is as quick as finding its answer. */
-const FEWEST_BLOCKS = 16;
+export const FEWEST_BLOCKS = 16;
 const MOST_ANSWERS_KEPT = 200;
 
 type Answer = { passing: Matches; versions: Float64Array };
