@@ -4,7 +4,7 @@ import { dbGetLiveCardsAsJson } from '../db/functions/ad-cards.ts';
 
 const MOST_CARDS_KEPT = 150_000;
 
-/** Cards as ready JSON, kept under a key that changes with the ad, so that none is ever out of date. */
+/** Cards as ready JSON, kept under a key that changes with the ad, so that none is ever out of date. The benchmark's peers use text keys. */
 @Injectable()
 export class CardCacheService {
   private readonly cards = new LRUCache<number | string, string>({

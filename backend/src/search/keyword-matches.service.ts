@@ -7,7 +7,7 @@ import {
 import { LiveAdsService } from './live-ads.service.ts';
 import { AdSet } from './read-model/ad-set.ts';
 
-type Matches = { ads: AdSet; firstCount: number; changeNumber: number };
+type Answer = { ads: AdSet; countWhenFound: number; changeNumber: number };
 
 const MOST_BYTES_KEPT = 32 * 2 ** 20;
 const MOST_SEARCHES_KEPT = 2000;
@@ -17,7 +17,7 @@ const RECHECK_COST = 25;
 /** Which ads hold some keywords, by the database's full-text search. Paging and panning reuse the answer. */
 @Injectable()
 export class KeywordMatchesService {
-  private readonly cache = new LRUCache<string, Matches>({
+  private readonly cache = new LRUCache<string, Answer>({
     max: MOST_SEARCHES_KEPT,
     maxSize: MOST_BYTES_KEPT,
     sizeCalculation: ({ ads }) => ads.byteLength + 1,
@@ -31,10 +31,10 @@ export class KeywordMatchesService {
   async find(typed: string): Promise<AdSet> {
     const keywords = typed.toLowerCase();
     const wanted = this.liveAds.changeNumber;
-    let matches = await this.cache.forceFetch(keywords);
-    while (matches.changeNumber < wanted)
-      matches = await this.cache.forceFetch(keywords, { forceRefresh: true });
-    return matches.ads;
+    let answer = await this.cache.forceFetch(keywords);
+    while (answer.changeNumber < wanted)
+      answer = await this.cache.forceFetch(keywords, { forceRefresh: true });
+    return answer.ads;
   }
 
   private async refresh({
@@ -42,17 +42,17 @@ export class KeywordMatchesService {
     known,
   }: {
     keywords: string;
-    known: Matches | undefined;
-  }): Promise<Matches> {
+    known: Answer | undefined;
+  }): Promise<Answer> {
     const { changeNumber, index } = this.liveAds;
     if (
       !known ||
-      (changeNumber - known.changeNumber) * RECHECK_COST > known.firstCount
+      (changeNumber - known.changeNumber) * RECHECK_COST > known.countWhenFound
     ) {
       const ids = await dbFindKeywordMatches(keywords);
       return {
         ads: new AdSet(index, ids),
-        firstCount: ids.length,
+        countWhenFound: ids.length,
         changeNumber,
       };
     }

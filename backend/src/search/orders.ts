@@ -4,10 +4,12 @@ import {
   type Point,
   type Sort,
 } from '@flatshare/contract';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { AdIndex } from './read-model/ad-index.ts';
 import { type AdTable, BLOCK_CAPACITY } from './read-model/ad-table.ts';
+import { toDayNumber } from './read-model/columns.ts';
 import type { Matches } from './read-model/matches.ts';
-import type { FixedKey } from './read-model/ranking.ts';
+import type { FixedKey, Ranking } from './read-model/ranking.ts';
 import { milesToBox } from './read-model/regions.ts';
 
 /** Takes the best ads that it is offered. */
@@ -24,18 +26,9 @@ export type Order = {
   offerBest: (matches: Matches, block: number, shortlist: Shortlist) => void;
 };
 
-/** `floorOf` is never above the key, so a walk in its order can stop early. */
-function rankedOrder({
-  index,
-  floorOf,
-  keyOf = floorOf,
-}: {
-  index: AdIndex;
-  floorOf: FixedKey;
-  keyOf?: FixedKey;
-}): Order {
-  const { table } = index;
-  const ranking = index.rankBy(floorOf);
+/** The ranking's own key is never above `keyOf`, so a walk in its order can stop early. */
+function rankedOrder(ranking: Ranking, keyOf = ranking.keyOf): Order {
+  const { table, keyOf: floorOf } = ranking;
   return {
     findLowestKey: (block) => ranking.findLowestKey(block),
     offerBest(matches, block, shortlist) {
@@ -66,6 +59,30 @@ function toNewestKey({ endsAfter, endsBy }: BoostWindow): FixedKey {
 }
 
 const NEWEST_WITH_EVERY_BOOST = toNewestKey({ endsAfter: 0, endsBy: Infinity });
+let recentBoosts = { endsAfter: 0, keyOf: NEWEST_WITH_EVERY_BOOST };
+
+/** A boost that has ended costs every search a step until the ranking drops it, which it does once a day. */
+function newestFirst({
+  index,
+  boosts,
+  now,
+}: {
+  index: AdIndex;
+  boosts: BoostWindow;
+  now: Date;
+}): Order {
+  const endsAfter = (toDayNumber(now) - 1) * millisecondsInDay;
+  if (recentBoosts.endsAfter !== endsAfter)
+    recentBoosts = {
+      endsAfter,
+      keyOf: toNewestKey({ endsAfter, endsBy: Infinity }),
+    };
+  const ranking =
+    boosts.endsAfter >= endsAfter
+      ? index.rankBy('newest', recentBoosts.keyOf)
+      : index.rankBy('newest, for old cursors', NEWEST_WITH_EVERY_BOOST);
+  return rankedOrder(ranking, toNewestKey(boosts));
+}
 
 const RENT_WEIGHT = 2 ** 32;
 
@@ -102,20 +119,17 @@ export function toOrder({
   index,
   query: { sort, from = [0, 0] },
   boosts,
+  now,
 }: {
   index: AdIndex;
   query: Pick<ListQuery, 'sort' | 'from'>;
   boosts: BoostWindow;
+  now: Date;
 }): Order {
   const orders: Record<Sort, () => Order> = {
-    newest: () =>
-      rankedOrder({
-        index,
-        floorOf: NEWEST_WITH_EVERY_BOOST,
-        keyOf: toNewestKey(boosts),
-      }),
-    price_asc: () => rankedOrder({ index, floorOf: CHEAPEST }),
-    price_desc: () => rankedOrder({ index, floorOf: DEAREST }),
+    newest: () => newestFirst({ index, boosts, now }),
+    price_asc: () => rankedOrder(index.rankBy(sort, CHEAPEST)),
+    price_desc: () => rankedOrder(index.rankBy(sort, DEAREST)),
     distance: () =>
       nearestFirst({
         table: index.table,

@@ -82,7 +82,7 @@ export function findPage({
         now.getTime(),
         index.latestBoostEnd,
       ] as const);
-  const order = toOrder({ index, query, boosts: { endsAfter, endsBy } });
+  const order = toOrder({ index, query, boosts: { endsAfter, endsBy }, now });
   const matches = index.search(filter);
   const shortlist = new PageShortlist(index, { key: afterKey, id: afterId });
 

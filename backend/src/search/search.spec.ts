@@ -103,6 +103,24 @@ describe('paging', () => {
     expect(shown.toSorted()).toEqual(ids.toSorted());
   });
 
+  it('keeps to the boosts of a cursor that is days old', async () => {
+    const boostedUntil = addDays(TEST_START_TIME, 1);
+    const ids = await insert([
+      ...Array(30).fill({
+        boostedUntil,
+        publishedAt: subMinutes(TEST_START_TIME, 5),
+      }),
+      ...Array(30).fill({}),
+    ]);
+    const first = await list();
+    app.clock.set(addDays(TEST_START_TIME, 5));
+    const second = await findIds({ cursor: first.nextCursor });
+    expect([...first.ads.map(({ id }) => id), ...second.slice(0, 10)]).toEqual(
+      ids.slice(0, 30).sort(),
+    );
+    expect(await findIds()).toEqual(ids.slice(30).sort().slice(0, 20));
+  });
+
   it('gives a boost no lead under a price sort', async () => {
     const [dear, cheap] = await insert([
       { rentPcm: 900_00, boostedUntil: addDays(TEST_START_TIME, 1) },

@@ -108,10 +108,10 @@ const changesQuery = prepareOnce((db) =>
     .select({
       changeNumber: adChangeTable.changeNumber,
       adId: adChangeTable.adId,
-      ad: sql<SearchableAd | null>`case when ${adTable.id} is not null then ${SEARCHABLE_AD} end`,
+      // As a join, a plan made for a young database would read every ad.
+      ad: sql<SearchableAd | null>`(select ${SEARCHABLE_AD} from ad where ad.id = ad_change.ad_id and ${IS_SEARCHABLE})`,
     })
     .from(adChangeTable)
-    .leftJoin(adTable, and(eq(adTable.id, adChangeTable.adId), IS_SEARCHABLE))
     .where(
       sql`(${adChangeTable.changeNumber}, ${adChangeTable.adId}) > (${unplanned('changeNumber', 'bigint')}, ${unplanned('adId', 'uuid')})`,
     )

@@ -46,7 +46,7 @@ export class AdIndex {
   private readonly idBySerial: string[] = [];
   private readonly matches = new Matches(this.table);
   private readonly knownAnswers = new KnownAnswers(this.table);
-  private readonly rankings = new Map<FixedKey, Ranking>();
+  private readonly rankings = new Map<string, Ranking>();
 
   findSerial(id: string): number | undefined {
     return this.serialById.get(id);
@@ -92,10 +92,11 @@ export class AdIndex {
     return matches;
   }
 
-  rankBy(keyOf: FixedKey): Ranking {
-    if (!this.rankings.has(keyOf))
-      this.rankings.set(keyOf, new Ranking(this.table, keyOf));
-    return this.rankings.get(keyOf)!;
+  /** One ranking is kept under each name, for as long as it is asked for with the same key. */
+  rankBy(name: string, keyOf: FixedKey): Ranking {
+    if (this.rankings.get(name)?.keyOf !== keyOf)
+      this.rankings.set(name, new Ranking(this.table, keyOf));
+    return this.rankings.get(name)!;
   }
 
   private findRoomFor(ad: SearchableAd): number {

@@ -15,7 +15,7 @@ const MEASURES = [
 ] as const;
 const NUMBERS = [...MEASURES, 'edition'] as const;
 
-export function findBlock(row: number): number {
+function blockOf(row: number): number {
   return Math.floor(row / BLOCK_CAPACITY);
 }
 
@@ -34,7 +34,10 @@ export class AdTable {
   /** For each column. Every 32 rows have `bits` words in a run, the most significant first. */
   planes = ALL_COLUMNS.map(() => new Int32Array(0));
 
-  /** An ad keeps its serial number for as long as it stays live, whatever row it moves to. */
+  /**
+   * An ad keeps its serial number for as long as it stays live, whatever row it moves to.
+   * No number is used twice, which `AdList` and `AdSet` rely on. Each costs about 16 bytes until the server restarts.
+   */
   serialByRow = new Uint32Array(0);
   /** -1 once the ad has gone. */
   rowBySerial = new Int32Array(0);
@@ -118,7 +121,7 @@ export class AdTable {
     const row = this.rowBySerial[serial]!;
     this.rowBySerial[serial] = -1;
     this.freeRow(row);
-    this.tightenBounds(findBlock(row));
+    this.tightenBounds(blockOf(row));
   }
 
   /** Moves some of one block's ads to a new block, and returns it. */
@@ -129,7 +132,7 @@ export class AdTable {
       this.copyRow(row, this.takeRow(block));
       this.freeRow(row);
     }
-    this.tightenBounds(findBlock(rows[0]!));
+    this.tightenBounds(blockOf(rows[0]!));
     this.tightenBounds(block);
     return block;
   }
@@ -140,7 +143,7 @@ export class AdTable {
   }
 
   private freeRow(row: number): void {
-    const block = findBlock(row);
+    const block = blockOf(row);
     this.versions[block]!++;
     const last = block * BLOCK_CAPACITY + --this.sizes[block]!;
     if (row < last) this.copyRow(last, row);
@@ -165,7 +168,7 @@ export class AdTable {
 
   private stretchBounds(row: number): void {
     const { bounds } = this;
-    const at = findBlock(row) * 4;
+    const at = blockOf(row) * 4;
     bounds[at] = Math.min(bounds[at]!, this.lng[row]!);
     bounds[at + 1] = Math.min(bounds[at + 1]!, this.lat[row]!);
     bounds[at + 2] = Math.max(bounds[at + 2]!, this.lng[row]!);

@@ -13,8 +13,8 @@ export class Ranking {
   private readonly versions: number[] = [];
 
   constructor(
-    private readonly table: AdTable,
-    private readonly keyOf: FixedKey,
+    readonly table: AdTable,
+    readonly keyOf: FixedKey,
   ) {}
 
   /** Also brings the block's `slots` up to date. */
