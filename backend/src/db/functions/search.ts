@@ -1,5 +1,5 @@
 import { and, eq, gt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { getDb, onlyRow, prepareOnce } from '../index.ts';
+import { getDb, inTransaction, onlyRow, prepareOnce } from '../index.ts';
 import { jsonRow } from '../json-row.ts';
 import {
   adMarkTable,
@@ -146,16 +146,20 @@ function holdsKeywords(keywords: string): SQL<boolean> {
   return sql<boolean>`${IS_LIVE} and ${keywordDocument(adTable)} @@ plainto_tsquery('english', ${keywords})`;
 }
 
-export async function dbFindKeywordMatches(
-  keywords: string,
-): Promise<string[]> {
-  const { ids } = onlyRow(
-    await getDb()
-      .select({ ids: sql<string | null>`string_agg(${adTable.id}::text, ',')` })
-      .from(adTable)
-      .where(holdsKeywords(keywords)),
-  );
-  return ids?.split(',') ?? [];
+export function dbFindKeywordMatches(keywords: string): Promise<string[]> {
+  return inTransaction(async () => {
+    // In the default 4 MB, a common word's matches among a million ads do not fit, and PostgreSQL then parses the text of nearly every ad.
+    await getDb().execute(sql`set local work_mem = '64MB'`);
+    const { ids } = onlyRow(
+      await getDb()
+        .select({
+          ids: sql<string | null>`string_agg(${adTable.id}::text, ',')`,
+        })
+        .from(adTable)
+        .where(holdsKeywords(keywords)),
+    );
+    return ids?.split(',') ?? [];
+  });
 }
 
 export function dbRecheckKeywords({
