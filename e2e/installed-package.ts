@@ -32,12 +32,12 @@ const AROUND_LS6 = 'bbox=-1.6,53.8,-1.53,53.84';
 const scratch = mkdtempSync(path.join(tmpdir(), 'flatshare-package-'));
 after(() => rmSync(scratch, { recursive: true, force: true }));
 
-/** The Node that the user ran npm with, and none of their settings for the server. */
+/** The Node that the user ran npm with and the certificates that they trust, but none of their settings for the server. */
 const USERS_ENV: NodeJS.ProcessEnv = {
   ...Object.fromEntries(
     Object.entries(process.env).filter(
       ([name]) =>
-        !/^(npm_(?!config_)|NODE_|INIT_CWD$)|^(DATABASE|SMTP)_URL$|_DIR$/.test(
+        !/^(npm_(?!config_)|NODE_(?!EXTRA_CA_CERTS$)|INIT_CWD$)|^(DATABASE|SMTP)_URL$|(?<!CERT)_DIR$/.test(
           name,
         ),
     ),
